@@ -1,4 +1,45 @@
+const reactNativePreset = require('@react-native/jest-preset');
+
+// East of UTC and with daylight saving, so a date that is parsed in the wrong zone fails a test.
+process.env.TZ = 'Australia/Sydney';
+
+// Components and screens are the PascalCase files.
+const PLATFORM_TEST_PATTERNS = ['<rootDir>/js/**/[A-Z]*.test.js', '<rootDir>/js/native/**/*.test.js'];
+const LOGIC_TEST_PATTERNS = ['<rootDir>/**/*.test.js'];
+
+// These packages publish Flow, JSX, ES modules or assets, which Node cannot load without a transform.
+const TRANSFORMED_PACKAGES = ['react-native', '@react-native', '@react-navigation', '@notifee'];
+
+function createProject({displayName, platform, testMatch, testPathIgnorePatterns = []}) {
+  return {
+    displayName,
+    testMatch,
+    testPathIgnorePatterns,
+    preset: '@react-native/jest-preset',
+    roots: ['<rootDir>/cpd-rules', '<rootDir>/js', '<rootDir>/test'],
+    haste: {...reactNativePreset.haste, defaultPlatform: platform},
+    moduleNameMapper: {
+      '\\.ttf$': '<rootDir>/test/setup/fontStub.js',
+      // Metro bundles joi's browser build, which differs from its Node build: it has no list of top-level domains.
+      '^joi$': 'joi/dist/joi-browser.min.js',
+    },
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/setUpEnvironment.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.js'],
+  };
+}
+
 module.exports = {
-  preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/cpd-rules', '<rootDir>/js'],
+  // The first render in a file also loads React Native's lazily required modules.
+  testTimeout: 60000,
+  projects: [
+    createProject({
+      displayName: 'logic',
+      platform: 'ios',
+      testMatch: LOGIC_TEST_PATTERNS,
+      testPathIgnorePatterns: ['<rootDir>/js/(.*/)?[A-Z][^/]*$', '<rootDir>/js/native/'],
+    }),
+    createProject({displayName: 'ios', platform: 'ios', testMatch: PLATFORM_TEST_PATTERNS}),
+    createProject({displayName: 'android', platform: 'android', testMatch: PLATFORM_TEST_PATTERNS}),
+  ],
 };

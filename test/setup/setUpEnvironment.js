@@ -1,0 +1,4 @@
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// React Native defines `self` at start-up, in a module that its Jest preset mocks. joi's browser build reads it.
+global.self = global;
