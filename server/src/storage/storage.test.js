@@ -1,0 +1,85 @@
+import {randomBytes, randomUUID} from 'node:crypto';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {buffer} from 'node:stream/consumers';
+import {CreateBucketCommand} from '@aws-sdk/client-s3';
+import {afterAll, beforeAll, describe, expect, it} from 'vitest';
+import {writeTemporaryFile} from '../../test/fixtures/files.js';
+import {createStorage} from './createStorage.js';
+import {createS3Client} from './s3Storage.js';
+
+// A new S3 server allocates its volumes during the first write.
+const TEST_TIMEOUT_MS = 60_000;
+
+async function createDirectoryOptions() {
+  return {directory: await mkdtemp(path.join(tmpdir(), 'cuspid-storage-test-'))};
+}
+
+async function createS3Options() {
+  const bucket = `cuspid-test-${randomUUID()}`;
+  const clientOptions = {
+    endpoint: process.env.S3_TEST_ENDPOINT,
+    region: 'ap-southeast-2',
+    credentials: {accessKeyId: 'cuspid-test', secretAccessKey: 'cuspid-test-secret'},
+  };
+  await createS3Client(clientOptions).send(new CreateBucketCommand({Bucket: bucket}));
+  return {bucket, ...clientOptions};
+}
+
+const implementations = [
+  ['directory', createDirectoryOptions],
+  ...(process.env.S3_TEST_ENDPOINT ? [['S3', createS3Options]] : []),
+];
+
+describe.each(implementations)('%s storage', {timeout: TEST_TIMEOUT_MS}, (_name, createOptions) => {
+  let options;
+  let storage;
+
+  beforeAll(async () => {
+    options = await createOptions();
+    storage = await createStorage(options);
+  }, TEST_TIMEOUT_MS);
+
+  afterAll(async () => {
+    if (options.directory) {
+      await rm(options.directory, {recursive: true});
+    }
+  });
+
+  async function putBytes(bytes) {
+    const key = `evidence/${randomUUID()}`;
+    await storage.putFile(key, await writeTemporaryFile(bytes));
+    return key;
+  }
+
+  it('returns a file byte for byte', async () => {
+    const expectedBytes = randomBytes(3_000_001);
+    const key = await putBytes(expectedBytes);
+
+    const bytes = await buffer(await storage.openStream(key));
+
+    expect(bytes.equals(expectedBytes)).toBe(true);
+  });
+
+  it('rejects a read of a deleted file', async () => {
+    const key = await putBytes(randomBytes(100));
+
+    await storage.deleteFile(key);
+
+    await expect(storage.openStream(key)).rejects.toMatchObject({message: expect.stringMatching(/ENOENT|not exist/)});
+  });
+
+  it('keeps a file whose key starts with the deleted key', async () => {
+    const key = await putBytes(randomBytes(100));
+    await storage.putFile(`${key}-preview`, await writeTemporaryFile('preview'));
+
+    await storage.deleteFile(key);
+
+    expect(String(await buffer(await storage.openStream(`${key}-preview`)))).toBe('preview');
+  });
+
+  it('accepts the deletion of a missing file', async () => {
+    await expect(storage.deleteFile(`evidence/${randomUUID()}`)).resolves.toBeUndefined();
+  });
+});
