@@ -1,0 +1,2 @@
+export {radii, sizes, spacing, typography} from './tokens';
+export {createStylesHook, useTheme} from './useTheme';
