@@ -1,0 +1,2 @@
+/** @type {import('./smoke.test.js').SmokeScenario[]} */
+export const logbookScenarios = [];

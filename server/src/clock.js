@@ -1,0 +1,9 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const systemClock = {now: () => new Date()};
+
+export function addMilliseconds(date, milliseconds) {
+  return new Date(date.getTime() + milliseconds);
+}

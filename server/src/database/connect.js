@@ -1,0 +1,33 @@
+import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 20_000;
+
+function createTypeParsers() {
+  const {DATE, INT8, NUMERIC} = pg.types.builtins;
+  const types = new pg.TypeOverrides();
+  // The default parser makes a local Date, which serialises as the previous day east of UTC.
+  types.setTypeParser(DATE, text => text);
+  types.setTypeParser(INT8, Number);
+  types.setTypeParser(NUMERIC, Number);
+  return types;
+}
+
+/** @returns {{db: Kysely, pool: pg.Pool, close: () => Promise<void>}} */
+export function connectDatabase(databaseUrl, logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types: createTypeParsers(),
+  });
+  // A dropped connection emits 'error' on its client, and also on the pool when idle. Unhandled, either ends the process.
+  pool.on('connect', client => client.on('error', error => logger.warn({err: error}, 'database connection lost')));
+  pool.on('error', error => logger.debug({err: error}, 'idle database connection removed from the pool'));
+
+  const db = new Kysely({
+    dialect: new PostgresDialect({pool}),
+    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+  });
+  return {db, pool, close: () => pool.end()};
+}

@@ -1,0 +1,25 @@
+import {HTTPException} from 'hono/http-exception';
+import {isConnectionError} from '../database/errors.js';
+import {ApiError} from './ApiError.js';
+
+function toApiError(error) {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  // Hono's validators throw these for an unparsable body and an undeclared content type.
+  if (error instanceof HTTPException && error.status < 500) {
+    const code = error.status === 415 ? 'unsupported_media_type' : 'malformed_request';
+    return new ApiError(error.status, code, {message: error.message});
+  }
+  return isConnectionError(error) ? new ApiError(503, 'service_unavailable') : new ApiError(500, 'internal_error');
+}
+
+export function createErrorHandler(logger) {
+  return (error, context) => {
+    const {status, body, headers} = toApiError(error);
+    if (status >= 500) {
+      logger.error({err: error}, 'request failed');
+    }
+    return context.json(body, status, headers);
+  };
+}

@@ -1,0 +1,6 @@
+/** @type {import('./index.js').Module} */
+export const coursesModule = {
+  createRepositories: () => ({}),
+  createRoutes: () => [],
+  createTasks: () => ({}),
+};

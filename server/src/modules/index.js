@@ -1,0 +1,22 @@
+import {createAccountsModule} from './accounts.js';
+import {coursesModule} from './courses.js';
+import {exportsModule} from './exports.js';
+import {logbookModule} from './logbook.js';
+
+/**
+ * A group of features. Every member is optional.
+ * @typedef {object} Module
+ * @property {(db: import('kysely').Kysely) => object} [createRepositories] Repositories by name.
+ * @property {(dependencies) => import('../http/registerRoute.js').Route[]} [createRoutes]
+ * @property {(dependencies) => Record<string, Function>} [createTasks] graphile-worker tasks by name.
+ * @property {import('graphile-worker').CronItem[]} [cronItems]
+ * @property {(dependencies, user) => Promise<void>} [onRegistrationChange] Runs after `firstRegistrationDate` or
+ *   `profession` has changed. `dependencies.repositories` is bound to that transaction, which has locked the user.
+ * @property {(dependencies, user) => Promise<void>} [onAccountDeletion] Runs in the same way, before the user's row
+ *   is deleted and the deletion cascades.
+ */
+
+const userDataModules = [logbookModule, coursesModule, exportsModule];
+
+/** @type {Module[]} */
+export const modules = [createAccountsModule(userDataModules), ...userDataModules];

@@ -1,0 +1,6 @@
+/** @type {import('./index.js').Module} */
+export const logbookModule = {
+  createRepositories: () => ({}),
+  createRoutes: () => [],
+  createTasks: () => ({}),
+};
