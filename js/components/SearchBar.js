@@ -1,0 +1,56 @@
+import {TextInput, View} from 'react-native';
+import {commonStrings} from '../strings/common';
+import {createStylesHook, radii, sizes, spacing, typography, useTheme} from '../theme';
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
+
+export function SearchBar({value, placeholder, onChangeText}) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  return (
+    <View style={styles.bar}>
+      <Icon name="magnify" color="textSecondary" />
+      <TextInput
+        role="searchbox"
+        aria-label={placeholder}
+        value={value}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.primary}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={onChangeText}
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label={commonStrings.clearSearch}
+          color="textSecondary"
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({colors}) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
+}));

@@ -1,0 +1,58 @@
+import {useEffect} from 'react';
+import {Keyboard, ScrollView, View} from 'react-native';
+import {Modal, Portal} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {commonStrings} from '../strings/common';
+import {createStylesHook, radii, spacing} from '../theme';
+import {Text} from './Text';
+
+/**
+ * A bottom sheet. The backdrop and Android's back button call `onDismiss`. It is not a native modal, so a system
+ * picker can open while it closes. `children` render in a portal, outside the navigation context.
+ */
+export function Sheet({isVisible, title, message, onDismiss, children}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
+  return (
+    <Portal>
+      <Modal
+        visible={isVisible}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={commonStrings.close}
+        style={styles.wrapper}
+        contentContainerStyle={styles.container}>
+        <View role="dialog" aria-modal aria-label={title} style={styles.sheet}>
+          <ScrollView contentContainerStyle={[styles.content, {paddingBottom: spacing.lg + insets.bottom}]}>
+            {title ? (
+              <Text role="heading" variant="headline">
+                {title}
+              </Text>
+            ) : null}
+            {message ? <Text color="textSecondary">{message}</Text> : null}
+            {children}
+          </ScrollView>
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = createStylesHook(({colors}) => ({
+  wrapper: {justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.xxl},
+  container: {maxHeight: '100%'},
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  content: {gap: spacing.md, paddingHorizontal: 20, paddingTop: spacing.xl},
+}));

@@ -1,0 +1,10 @@
+import {Pressable, StyleSheet} from 'react-native';
+
+/** The base of every control: a button by default, dimmed while it is pressed. */
+export function Touchable({style, ...props}) {
+  return <Pressable role="button" style={({pressed}) => [style, pressed && styles.pressed]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  pressed: {opacity: 0.6},
+});
