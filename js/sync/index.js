@@ -1,0 +1,4 @@
+export * from './hooks';
+export {LogbookError} from './LogbookError';
+export {SessionProvider} from './SessionProvider';
+export {StoreErrorScreen} from './StoreErrorScreen';
