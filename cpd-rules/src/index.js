@@ -1,5 +1,6 @@
 export * from './activity.js';
 export * from './calendarDate.js';
+export * from './course.js';
 export * from './cycle.js';
 export * from './enums.js';
 export * from './hours.js';
@@ -9,3 +10,4 @@ export * from './progress.js';
 export * from './registration.js';
 export * from './reminderSettings.js';
 export * from './requirement.js';
+export * from './searchText.js';
