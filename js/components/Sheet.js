@@ -8,7 +8,7 @@ import {Text} from './Text';
 
 /**
  * A bottom sheet. The backdrop and Android's back button call `onDismiss`. It is not a native modal, so a system
- * picker can open while it closes. `children` render in a portal, outside the navigation context.
+ * picker can open while it closes. `children` render in a portal, outside the calling screen's route and form contexts.
  */
 export function Sheet({isVisible, title, message, onDismiss, children}) {
   const styles = useStyles();

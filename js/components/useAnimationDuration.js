@@ -1,6 +1,15 @@
-import {useTheme as usePaperTheme} from 'react-native-paper';
+import {useEffect, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
 
-/** Returns `durationMs`, or 0 when the system reduces motion, which Paper's provider reports as `animation.scale`. */
+/** Returns `durationMs`, or 0 while the system reduces motion. */
 export function useAnimationDuration(durationMs) {
-  return durationMs * usePaperTheme().animation.scale;
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(isEnabled => isEnabled && setIsMotionReduced(true));
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
+    return () => subscription.remove();
+  }, []);
+
+  return isMotionReduced ? 0 : durationMs;
 }

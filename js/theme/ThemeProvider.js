@@ -4,7 +4,7 @@ import {PaperProvider} from 'react-native-paper';
 import {createPaperTheme} from './libraryThemes';
 import {darkTheme, lightTheme, ThemeContext} from './useTheme';
 
-/** Follows the system's colour scheme. Sheets and dialogs render in Paper's portal, directly below this provider. */
+/** Follows the system's colour scheme. Paper's provider also supplies the safe-area insets. */
 export function ThemeProvider({children}) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
