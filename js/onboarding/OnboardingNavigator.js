@@ -1,0 +1,32 @@
+import {useEffect} from 'react';
+import {FormProvider} from 'react-hook-form';
+import {ScreenStack} from '../navigation/ScreenStack';
+import {useLocalValue} from '../sync';
+import {AboutStep} from './AboutStep';
+import {CycleStep} from './CycleStep';
+import {RegistrationStep} from './RegistrationStep';
+import {useProfileForm} from './useProfileForm';
+
+const SCREENS = [
+  {name: 'AboutStep', component: AboutStep},
+  {name: 'RegistrationStep', component: RegistrationStep},
+  {name: 'CycleStep', component: CycleStep},
+];
+
+/** The steps share one form, so Back keeps every value. Each change is also stored as a draft for the next launch. */
+export function OnboardingNavigator() {
+  const [draftValues, setDraftValues] = useLocalValue('onboardingDraft', null);
+  const form = useProfileForm(draftValues);
+  const {subscribe} = form;
+
+  useEffect(
+    () => subscribe({formState: {values: true}, callback: ({values}) => setDraftValues({...values})}),
+    [subscribe, setDraftValues],
+  );
+
+  return (
+    <FormProvider {...form}>
+      <ScreenStack screens={SCREENS} />
+    </FormProvider>
+  );
+}
