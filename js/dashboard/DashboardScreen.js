@@ -1,0 +1,147 @@
+import {useNavigation} from '@react-navigation/native';
+import {isActivityInRange} from 'cpd-rules';
+import {SyncProblemBanner} from '../activities/SyncProblemBanner';
+import {ConfirmEmailCard} from '../auth/ConfirmEmailCard';
+import {
+  ActivityRow,
+  Banner,
+  Button,
+  ButtonRow,
+  Card,
+  EmptyState,
+  ListCard,
+  PullToRefresh,
+  Screen,
+  SectionHeader,
+  SkeletonList,
+} from '../components';
+import {EndedBookingCard} from '../courses/EndedBookingCard';
+import {ReminderBanners} from '../reminders/ReminderBanners';
+import {UnverifiedCodeCard} from '../scan/UnverifiedCodeCard';
+import {commonStrings} from '../strings/common';
+import {dashboardStrings} from '../strings/dashboard';
+import {useActivities, useLogbook, useSyncStatus} from '../sync';
+import {CategoryCard} from './CategoryCard';
+import {ClosedCycleCards} from './ClosedCycleCards';
+import {DashboardHero} from './DashboardHero';
+import {RenewalCard} from './RenewalCard';
+import {useCycleProgress} from './useCycleProgress';
+
+const RECENT_ACTIVITY_COUNT = 5;
+
+function LoggingButtons() {
+  const navigation = useNavigation();
+  return (
+    <ButtonRow>
+      <Button label={dashboardStrings.scan} icon="qrcode-scan" onPress={() => navigation.navigate('Scan')} />
+      <Button
+        label={commonStrings.addManually}
+        icon="plus"
+        variant="tonal"
+        onPress={() => navigation.navigate('ActivityForm')}
+      />
+    </ButtonRow>
+  );
+}
+
+function EmptyLogbookCard() {
+  const hasEarlierActivities = useActivities().length > 0;
+  const {title, message, newCycleMessage} = dashboardStrings.empty;
+  return (
+    <Card>
+      <EmptyState
+        isCompact
+        icon="notebook-plus-outline"
+        title={title}
+        message={hasEarlierActivities ? newCycleMessage : message}>
+        <LoggingButtons />
+      </EmptyState>
+    </Card>
+  );
+}
+
+function RecentActivities({cycle}) {
+  const navigation = useNavigation();
+  const activities = useActivities()
+    .filter(activity => isActivityInRange(activity, cycle))
+    .slice(0, RECENT_ACTIVITY_COUNT);
+  if (activities.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader
+        title={dashboardStrings.recentActivities}
+        actionLabel={dashboardStrings.seeAll}
+        onAction={() => navigation.navigate('Activities', {cycleStartDate: cycle.startDate})}
+      />
+      <ListCard>
+        {activities.map(activity => (
+          <ActivityRow
+            key={activity.id}
+            activity={activity}
+            onPress={() => navigation.navigate('ActivityDetail', {activityId: activity.id})}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+/** Until this phone's first complete pull the totals would be too low, so no figure shows. */
+function FirstSyncContent({isSyncing, onRetry}) {
+  return (
+    <>
+      <LoggingButtons />
+      {isSyncing ? (
+        <SkeletonList />
+      ) : (
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          message={dashboardStrings.firstSync.unavailableMessage}
+          actions={[{label: commonStrings.retry, onPress: onRetry}]}
+        />
+      )}
+    </>
+  );
+}
+
+export function DashboardScreen() {
+  const {cycle, progress} = useCycleProgress();
+  const {hasPulled, isOnline, isSyncing} = useSyncStatus();
+  const {sync} = useLogbook();
+  const {loading, unavailable} = dashboardStrings.firstSync;
+  const hasActivities = progress.activityCount > 0;
+
+  return (
+    <Screen
+      hero={
+        <DashboardHero
+          cycle={cycle}
+          progress={hasPulled ? progress : undefined}
+          placeholder={isSyncing ? loading : unavailable}
+        />
+      }
+      refreshControl={<PullToRefresh isOnHero onRefresh={() => sync()} />}>
+      {hasPulled ? (
+        <>
+          {hasActivities && <LoggingButtons />}
+          {!isOnline && <Banner tone="warning" icon="cloud-off-outline" message={dashboardStrings.offline} />}
+          <SyncProblemBanner />
+          <UnverifiedCodeCard />
+          <ClosedCycleCards />
+          <RenewalCard />
+          <ReminderBanners />
+          <EndedBookingCard />
+          {!hasActivities && <EmptyLogbookCard />}
+          <CategoryCard progress={progress} />
+          <ConfirmEmailCard />
+        </>
+      ) : (
+        <FirstSyncContent isSyncing={isSyncing} onRetry={() => sync()} />
+      )}
+      <RecentActivities cycle={cycle} />
+    </Screen>
+  );
+}
