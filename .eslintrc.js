@@ -5,6 +5,7 @@ const FEATURE_DIRECTORIES = [
   'cv',
   'dashboard',
   'evidence',
+  'evidenceExport',
   'navigation',
   'onboarding',
   'reminders',

@@ -1,0 +1,6 @@
+import {Screen, TabHeader} from '../components';
+import {commonStrings} from '../strings/common';
+
+export function WelcomeScreen() {
+  return <Screen header={<TabHeader title={commonStrings.appName} />} />;
+}

@@ -1,0 +1,3 @@
+import {WelcomeScreen} from './WelcomeScreen';
+
+export const signedOutScreens = [{name: 'Welcome', component: WelcomeScreen}];

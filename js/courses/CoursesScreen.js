@@ -1,0 +1,6 @@
+import {Screen, TabHeader} from '../components';
+import {commonStrings} from '../strings/common';
+
+export function CoursesScreen() {
+  return <Screen header={<TabHeader title={commonStrings.tabs.Courses} />} />;
+}

@@ -1,0 +1,3 @@
+export function EndedBookingCard() {
+  return null;
+}

@@ -1,0 +1,29 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {Portal} from 'react-native-paper';
+import {signedOutScreens} from '../auth/screens';
+import {SignInLinkHandler} from '../auth/SignInLinkHandler';
+import {useSession} from '../sync';
+import {useTheme} from '../theme';
+import {createNavigationTheme} from '../theme/libraryThemes';
+import {LaunchView} from './LaunchView';
+import {ScreenStack} from './ScreenStack';
+import {SignedInNavigator} from './SignedInNavigator';
+
+export function RootNavigator() {
+  const {status} = useSession();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  if (status === 'loading') {
+    return <LaunchView />;
+  }
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
+      <Portal.Host>
+        {status === 'signed_in' ? <SignedInNavigator /> : <ScreenStack screens={signedOutScreens} />}
+        <SignInLinkHandler />
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export function ReminderBanners() {
+  return null;
+}

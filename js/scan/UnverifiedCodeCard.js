@@ -1,0 +1,3 @@
+export function UnverifiedCodeCard() {
+  return null;
+}
