@@ -3,12 +3,14 @@ import {useMemo} from 'react';
 import {Portal} from 'react-native-paper';
 import {signedOutScreens} from '../auth/screens';
 import {SignInLinkHandler} from '../auth/SignInLinkHandler';
-import {useSession} from '../sync';
+import {StoreErrorScreen, useSession} from '../sync';
 import {useTheme} from '../theme';
 import {createNavigationTheme} from '../theme/libraryThemes';
 import {LaunchView} from './LaunchView';
 import {ScreenStack} from './ScreenStack';
 import {SignedInNavigator} from './SignedInNavigator';
+
+const STORE_ERROR_SCREENS = [{name: 'StoreError', component: StoreErrorScreen}];
 
 export function RootNavigator() {
   const {status} = useSession();
@@ -21,7 +23,9 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
       <Portal.Host>
-        {status === 'signed_in' ? <SignedInNavigator /> : <ScreenStack screens={signedOutScreens} />}
+        {status === 'signed_in' && <SignedInNavigator />}
+        {status === 'signed_out' && <ScreenStack screens={signedOutScreens} />}
+        {status === 'store_error' && <ScreenStack screens={STORE_ERROR_SCREENS} />}
         <SignInLinkHandler />
       </Portal.Host>
     </NavigationContainer>

@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {calculateRequiredHours, getCycleForDate} from 'cpd-rules';
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
-import {updateMe} from '../api/me';
+import {updateUser} from '../api/me';
 import {Banner, Button, DividedList, IconTile, ListRow} from '../components';
 import {useToday} from '../services/useToday';
 import {commonStrings, getRequestErrorMessage} from '../strings/common';
@@ -26,7 +26,7 @@ export function CycleStep() {
     profile.firstRegistrationDate > cycle.startDate ? profile.firstRegistrationDate : cycle.startDate;
 
   // A stored profile replaces onboarding with the tabs, so success needs no navigation.
-  const save = useMutation({mutationFn: async () => applyServerUser(await updateMe(client, profile))});
+  const save = useMutation({mutationFn: async () => applyServerUser(await updateUser(client, profile))});
 
   return (
     <StepScreen
