@@ -11,6 +11,8 @@ const {
 } = require('./processes');
 
 const DEFAULT_PORTS = {API_PORT: 4000, METRO_PORT: 8081, PREVIEW_PORT: 3000};
+// HOST=0.0.0.0 opens Metro and the API, which reads the same variable, to a phone on the local network.
+const HOST = process.env.HOST ?? '127.0.0.1';
 const servers = [];
 let isStopping = false;
 
@@ -26,7 +28,7 @@ async function getAvailablePort(variableName) {
 function startMetro(port) {
   return startServerProcess({
     name: 'Metro',
-    args: ['node_modules/react-native/cli.js', 'start', '--host', '127.0.0.1', '--port', port, '--no-interactive'],
+    args: ['node_modules/react-native/cli.js', 'start', '--host', HOST, '--port', port, '--no-interactive'],
     readyUrl: `${getLoopbackUrl(port)}/status`,
   });
 }
