@@ -1,9 +1,9 @@
-/** A file that cannot serve as evidence. `code` is the API's error code for the cause. */
-export class InvalidFileError extends Error {
-  name = 'InvalidFileError';
+import {ApiError} from '../http/ApiError.js';
 
+/** A file that cannot serve as evidence. `code` names the cause. */
+export class InvalidFileError extends ApiError {
   constructor(code, message) {
-    super(message);
-    this.code = code;
+    super(422, code, {message});
+    this.name = 'InvalidFileError';
   }
 }

@@ -20,9 +20,10 @@ export function createDirectoryStorage(directory) {
       await flushToDisk(targetPath);
     },
 
-    async openStream(key) {
+    async openFile(key) {
       const fileHandle = await open(path.join(directory, key));
-      return fileHandle.createReadStream();
+      const {size} = await fileHandle.stat();
+      return {stream: fileHandle.createReadStream(), sizeBytes: size};
     },
 
     async deleteFile(key) {

@@ -30,9 +30,9 @@ export function createS3Storage({bucket, ...clientOptions}) {
       }
     },
 
-    async openStream(key) {
+    async openFile(key) {
       const response = await client.send(new GetObjectCommand({Bucket: bucket, Key: key}));
-      return response.Body;
+      return {stream: response.Body, sizeBytes: response.ContentLength};
     },
 
     async deleteFile(key) {

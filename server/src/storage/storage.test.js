@@ -53,11 +53,22 @@ describe.each(implementations)('%s storage', {timeout: TEST_TIMEOUT_MS}, (_name,
     return key;
   }
 
+  async function readBytes(key) {
+    return buffer((await storage.openFile(key)).stream);
+  }
+
+  it('reports the size of a file', async () => {
+    const {stream, sizeBytes} = await storage.openFile(await putBytes(randomBytes(1234)));
+    stream.destroy();
+
+    expect(sizeBytes).toBe(1234);
+  });
+
   it('returns a file byte for byte', async () => {
     const expectedBytes = randomBytes(3_000_001);
     const key = await putBytes(expectedBytes);
 
-    const bytes = await buffer(await storage.openStream(key));
+    const bytes = await readBytes(key);
 
     expect(bytes.equals(expectedBytes)).toBe(true);
   });
@@ -67,7 +78,7 @@ describe.each(implementations)('%s storage', {timeout: TEST_TIMEOUT_MS}, (_name,
 
     await storage.deleteFile(key);
 
-    await expect(storage.openStream(key)).rejects.toMatchObject({message: expect.stringMatching(/ENOENT|not exist/)});
+    await expect(storage.openFile(key)).rejects.toMatchObject({message: expect.stringMatching(/ENOENT|not exist/)});
   });
 
   it('keeps a file whose key starts with the deleted key', async () => {
@@ -76,7 +87,7 @@ describe.each(implementations)('%s storage', {timeout: TEST_TIMEOUT_MS}, (_name,
 
     await storage.deleteFile(key);
 
-    expect(String(await buffer(await storage.openStream(`${key}-preview`)))).toBe('preview');
+    expect(String(await readBytes(`${key}-preview`))).toBe('preview');
   });
 
   it('accepts the deletion of a missing file', async () => {

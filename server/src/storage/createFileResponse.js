@@ -1,0 +1,20 @@
+import {Readable} from 'node:stream';
+import contentDisposition from 'content-disposition';
+
+/** Streams the stored file `fileKey` as a download that no browser renders and no cache keeps. */
+export async function createFileResponse({storage}, request, {fileKey, fileName, mimeType}) {
+  const {stream, sizeBytes} = await storage.openFile(fileKey);
+  const headers = {
+    'Content-Type': mimeType,
+    'Content-Length': String(sizeBytes),
+    'Content-Disposition': contentDisposition(fileName, {fallback: fileName.replace(/[^ -~]/gu, '_')}),
+    'Cache-Control': 'private, no-store',
+    'X-Content-Type-Options': 'nosniff',
+  };
+  // Nothing reads or cancels the body of a HEAD request or of a closed connection, so the file would stay open.
+  if (request.method === 'HEAD' || request.signal.aborted) {
+    stream.destroy();
+    return new Response(null, {headers});
+  }
+  return new Response(Readable.toWeb(stream), {headers});
+}
