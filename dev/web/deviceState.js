@@ -14,6 +14,7 @@ const DEFAULT_STATE = {
   initialUrl: null,
   initialNotificationData: null,
   tokens: null,
+  pendingSignIn: null,
   isCrashReportingEnabled: true,
   crashUserId: null,
   crashReports: [],

@@ -18,13 +18,16 @@ function createPhone(page) {
     await page.locator('#root > *').first().waitFor({state: 'attached'});
   }
 
-  /** Starts the app on a new phone: signed in when `user` is given, and through a link when `url` is. */
-  async function openApp({user, url, permissions, state} = {}) {
+  /**
+   * Starts the app on a new phone: signed in when `user` is given, and through a link when `url` is. The user's logbook
+   * is already on the phone unless `isSynced` is false.
+   */
+  async function openApp({user, isSynced = true, url, permissions, state} = {}) {
     const initialState = {
-      tokens: user?.tokens,
       initialUrl: url,
       permissionStatuses: {camera: 'denied', location: 'denied', notifications: 'denied', ...permissions},
-      ...state,
+      // The sign-in needs the network and the disk, so `state` applies after it.
+      ...(user ? {pendingSignIn: {tokens: user.tokens, isSynced, nextState: state}} : state),
     };
     await page.addInitScript(json => {
       localStorage.deviceState ??= json;
