@@ -43,13 +43,12 @@ export async function up(db) {
       expires_at timestamptz(3) not null
     );
 
-    -- token_hash is null until the email is sent, and user_id until the address has an account.
+    -- token_hash is null until the email is sent, and user_id is null for a sign-in link.
     create table email_links (
       id uuid primary key default gen_random_uuid(),
       purpose text not null,
       email text not null,
       user_id uuid references users on delete cascade,
-      session_id uuid,
       token_hash text unique,
       expires_at timestamptz(3) not null,
       used_at timestamptz(3)

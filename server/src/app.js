@@ -6,7 +6,8 @@ import {createErrorHandler} from './http/errorHandler.js';
 import {registerRoute} from './http/registerRoute.js';
 import {createRequestLog} from './http/requestLog.js';
 import {rejectInvalidInput} from './http/validation.js';
-import {modules} from './modules/index.js';
+import {modules, userDataModules} from './modules/index.js';
+import {createPages} from './pages/pages.js';
 
 /**
  * @param {object} dependencies
@@ -31,5 +32,6 @@ export function createApp(dependencies) {
     ...modules.flatMap(module => module.createRoutes?.(dependencies) ?? []),
   ];
   routes.forEach(route => registerRoute(app, route, authenticate));
+  app.route('/', createPages(dependencies, userDataModules));
   return app;
 }

@@ -2,7 +2,7 @@ import pino from 'pino';
 
 /** Omits an error's other properties: those of pg and nodemailer hold row values and email addresses. */
 function serializeError(error) {
-  return {code: error.code, stack: error.stack, cause: error.cause && serializeError(error.cause)};
+  return error && {code: error.code, stack: error.stack, cause: serializeError(error.cause)};
 }
 
 export function createLogger(level, destination) {

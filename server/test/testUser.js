@@ -14,7 +14,7 @@ export async function signInTestUser(context, user) {
 
 /** Inserts a confirmed user with a profile, and returns `{user, accessToken, refreshToken, client}`. */
 export async function createTestUser(context, overrides) {
-  const user = await context.repositories.users.insertUser({
+  const user = await context.dependencies.repositories.users.insertUser({
     email: generateEmail(),
     emailConfirmed: true,
     fullName: 'Test Dentist',

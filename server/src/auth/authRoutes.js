@@ -1,4 +1,5 @@
 import {z} from '@hono/zod-openapi';
+import {getClientAddress} from '../http/clientAddress.js';
 import {emailSchema, newPasswordSchema, passwordSchema, tokenSchema, tokensSchema} from './authSchemas.js';
 import {logIn, signUp} from './passwordService.js';
 import {revokeSession, rotateRefreshToken} from './sessionService.js';
@@ -15,7 +16,7 @@ export function createAuthRoutes(dependencies) {
       status: 201,
       response: tokensSchema,
       errors: {409: ['email_taken'], 429: ['rate_limited']},
-      handler: ({body}) => signUp(dependencies, body),
+      handler: ({body, context}) => signUp(dependencies, body, getClientAddress(context, dependencies.config)),
     },
     {
       method: 'post',
@@ -26,7 +27,7 @@ export function createAuthRoutes(dependencies) {
       body: z.object({email: emailSchema, password: passwordSchema}),
       response: tokensSchema,
       errors: {401: ['invalid_credentials'], 429: ['rate_limited']},
-      handler: ({body}) => logIn(dependencies, body),
+      handler: ({body, context}) => logIn(dependencies, body, getClientAddress(context, dependencies.config)),
     },
     {
       method: 'post',

@@ -1,24 +1,46 @@
 import {ApiError} from '../http/ApiError.js';
+import {enqueueLinkEmail} from '../links/linkDelivery.js';
 import {hashPassword, verifyPassword} from './passwords.js';
+import {enforceRateLimit, RATE_LIMITS, resetRateLimit} from './rateLimits.js';
 import {createUnauthorizedError, startSession} from './sessionService.js';
 
-export async function signUp(dependencies, {email, password}) {
+/** Compares `password` with `passwordHash`, which may be absent. Only failed attempts count towards the limit. */
+export async function attemptPassword(dependencies, {email, passwordHash}, password) {
+  await enforceRateLimit(dependencies, RATE_LIMITS.passwordsPerEmail, email);
+  const isCorrect = await verifyPassword(passwordHash, password);
+  if (isCorrect) {
+    await resetRateLimit(dependencies, RATE_LIMITS.passwordsPerEmail, email);
+  }
+  return isCorrect;
+}
+
+export async function signUp(dependencies, {email, password}, clientAddress) {
+  await enforceRateLimit(dependencies, RATE_LIMITS.linksPerAddress, clientAddress);
+  await enforceRateLimit(dependencies, RATE_LIMITS.signUpsPerEmail, email);
   const passwordHash = await hashPassword(password);
   return dependencies.repositories.runTransaction(async repositories => {
     const user = await repositories.users.insertUser({email, passwordHash, createdAt: dependencies.clock.now()});
     if (!user) {
       throw new ApiError(409, 'email_taken');
     }
-    return startSession({...dependencies, repositories}, user.id);
+    const transaction = {...dependencies, repositories};
+    await enqueueLinkEmail(transaction, {purpose: 'confirm_email', email, userId: user.id});
+    return startSession(transaction, user.id);
   });
 }
 
-export async function logIn(dependencies, {email, password}) {
+export async function logIn(dependencies, {email, password}, clientAddress) {
+  await enforceRateLimit(dependencies, RATE_LIMITS.passwordsPerAddress, clientAddress);
   const user = await dependencies.repositories.users.findUserByEmail(email);
-  if (!(await verifyPassword(user?.passwordHash, password))) {
+  if (!(await attemptPassword(dependencies, user ?? {email}, password))) {
     throw createUnauthorizedError('invalid_credentials');
   }
-  return dependencies.repositories.runTransaction(repositories =>
-    startSession({...dependencies, repositories}, user.id),
-  );
+  return dependencies.repositories.runTransaction(async repositories => {
+    // The password may have been changed or removed during the comparison.
+    const lockedUser = await repositories.users.lockUser(user.id);
+    if (lockedUser?.passwordHash !== user.passwordHash) {
+      throw createUnauthorizedError('invalid_credentials');
+    }
+    return startSession({...dependencies, repositories}, user.id);
+  });
 }

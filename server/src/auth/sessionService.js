@@ -29,10 +29,10 @@ async function issueTokens({repositories, clock}, sessionId, parentId) {
   return tokens;
 }
 
-/** Call it in a transaction. Returns the new session's id and its first tokens. */
+/** Call it in a transaction. Returns the new session's first tokens. */
 export async function startSession(dependencies, userId, linkVerifiedAt = null) {
   const session = await dependencies.repositories.sessions.insertSession({userId, linkVerifiedAt});
-  return {sessionId: session.id, ...(await issueTokens(dependencies, session.id, null))};
+  return issueTokens(dependencies, session.id, null);
 }
 
 async function rotateTokenPair(dependencies, tokenPair) {

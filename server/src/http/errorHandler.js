@@ -14,12 +14,16 @@ function toApiError(error) {
   return isConnectionError(error) ? new ApiError(503, 'service_unavailable') : new ApiError(500, 'internal_error');
 }
 
-export function createErrorHandler(logger) {
+function renderJsonError(context, {status, body, headers}) {
+  return context.json(body, status, headers);
+}
+
+export function createErrorHandler(logger, renderError = renderJsonError) {
   return (error, context) => {
-    const {status, body, headers} = toApiError(error);
-    if (status >= 500) {
+    const apiError = toApiError(error);
+    if (apiError.status >= 500) {
       logger.error({err: error}, 'request failed');
     }
-    return context.json(body, status, headers);
+    return renderError(context, apiError);
   };
 }

@@ -12,6 +12,7 @@ import {rejectUnstorableText} from './validation.js';
  * @property {string} operationId
  * @property {string} summary
  * @property {boolean} [isPublic] Without it, the route requires a bearer token.
+ * @property {boolean} [isTokenOptional] The route authenticates only a request that has an Authorization header.
  * @property {import('zod').ZodObject} [params]
  * @property {import('zod').ZodObject} [query]
  * @property {import('zod').ZodType} [body] The JSON body.
@@ -23,12 +24,23 @@ import {rejectUnstorableText} from './validation.js';
  * @property {(input: {user, sessionId, params, query, body, context}) => Promise<unknown>} handler
  */
 
-const limitJsonBody = bodyLimit({
+export const limitBody = bodyLimit({
   maxSize: LIMITS.jsonBodyBytes,
   onError() {
     throw new ApiError(413, 'body_too_large', {message: `body must be at most ${LIMITS.jsonBodyBytes} bytes`});
   },
 });
+
+function describeSecurity({isPublic, isTokenOptional}, authenticate) {
+  if (isTokenOptional) {
+    const authenticateIfPresent = (context, next) =>
+      context.req.header('Authorization') ? authenticate(context, next) : next();
+    return {security: [{}, {bearerAuth: []}], securityMiddleware: [authenticateIfPresent]};
+  }
+  return isPublic
+    ? {security: [], securityMiddleware: []}
+    : {security: [{bearerAuth: []}], securityMiddleware: [authenticate]};
+}
 
 function describeBody({body, multipartSchema}) {
   if (body) {
@@ -59,13 +71,14 @@ export function registerRoute(app, route, authenticate) {
   const content = describeContent(route);
   const status = route.status ?? (content ? 200 : 204);
   const projectResponse = route.response && createProjection(route.response);
+  const {security, securityMiddleware} = describeSecurity(route, authenticate);
   const definition = {
     method: route.method,
     path: route.path,
     operationId: route.operationId,
     summary: route.summary,
-    security: route.isPublic ? [] : [{bearerAuth: []}],
-    middleware: [...(route.isPublic ? [] : [authenticate]), ...(route.body ? [limitJsonBody] : [])],
+    security,
+    middleware: [...securityMiddleware, ...(route.body ? [limitBody] : [])],
     request: {params: route.params, query: route.query, body: describeBody(route)},
     responses: {[status]: {description: 'Success', content}, ...describeErrors(route)},
   };

@@ -3,20 +3,50 @@ import {modules} from '../modules/index.js';
 import {createWorkerLogger} from './workerLogger.js';
 
 const CONCURRENT_JOB_COUNT = 4;
+const RESTART_DELAY_MS = 5000;
 
 /** @returns {Record<string, (payload: object) => Promise<void>>} The tasks of every module, by name. */
 export function createTaskList(dependencies) {
   return Object.assign({}, ...modules.map(module => module.createTasks?.(dependencies)));
 }
 
-/** Runs queued and scheduled jobs until the returned runner is stopped. */
+/**
+ * Runs queued and scheduled jobs until `stop`, which waits for those in progress. graphile-worker's runner ends when
+ * it loses the database while it records a job's result, so a runner that ends is started again.
+ */
 export function startWorker(pool, dependencies) {
-  return run({
+  const options = {
     pgPool: pool,
     taskList: createTaskList(dependencies),
     parsedCronItems: parseCronItems(modules.flatMap(module => module.cronItems ?? [])),
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
     logger: createWorkerLogger(dependencies.logger),
-  });
+  };
+  let isStopped = false;
+  let runnerPromise;
+  let restartTimer;
+
+  function scheduleRestart(error) {
+    if (!isStopped) {
+      dependencies.logger.error({err: error}, `job runner ended; restarting in ${RESTART_DELAY_MS} ms`);
+      runnerPromise = null;
+      restartTimer = setTimeout(startRunner, RESTART_DELAY_MS);
+    }
+  }
+
+  function startRunner() {
+    runnerPromise = run(options);
+    runnerPromise.then(runner => runner.promise).then(scheduleRestart, scheduleRestart);
+  }
+
+  startRunner();
+  return {
+    async stop() {
+      isStopped = true;
+      clearTimeout(restartTimer);
+      const runner = await runnerPromise;
+      await runner?.stop();
+    },
+  };
 }

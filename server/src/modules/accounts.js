@@ -1,5 +1,9 @@
 import {createAuthRoutes} from '../auth/authRoutes.js';
+import {CLEANUP_TASK, deleteExpiredCredentials} from '../auth/cleanup.js';
 import {createSessionRepository} from '../auth/sessionRepository.js';
+import {createEmailLinkRepository} from '../links/emailLinkRepository.js';
+import {SEND_LINK_TASK, sendLinkEmail} from '../links/linkDelivery.js';
+import {createLinkRoutes} from '../links/linkRoutes.js';
 import {createUserRepository} from '../users/userRepository.js';
 import {createUserRoutes} from '../users/userRoutes.js';
 
@@ -9,10 +13,20 @@ import {createUserRoutes} from '../users/userRoutes.js';
  */
 export function createAccountsModule(userDataModules) {
   return {
-    createRepositories: db => ({users: createUserRepository(db), sessions: createSessionRepository(db)}),
+    createRepositories: db => ({
+      users: createUserRepository(db),
+      sessions: createSessionRepository(db),
+      emailLinks: createEmailLinkRepository(db),
+    }),
     createRoutes: dependencies => [
       ...createAuthRoutes(dependencies),
+      ...createLinkRoutes(dependencies),
       ...createUserRoutes(dependencies, userDataModules),
     ],
+    createTasks: dependencies => ({
+      [SEND_LINK_TASK]: payload => sendLinkEmail(dependencies, payload),
+      [CLEANUP_TASK]: () => deleteExpiredCredentials(dependencies),
+    }),
+    cronItems: [{task: CLEANUP_TASK, match: '17 * * * *', options: {maxAttempts: 3}}],
   };
 }

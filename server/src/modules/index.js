@@ -16,7 +16,7 @@ import {logbookModule} from './logbook.js';
  *   is deleted and the deletion cascades.
  */
 
-const userDataModules = [logbookModule, coursesModule, exportsModule];
+export const userDataModules = [logbookModule, coursesModule, exportsModule];
 
 /** @type {Module[]} */
 export const modules = [createAccountsModule(userDataModules), ...userDataModules];

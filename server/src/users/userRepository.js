@@ -27,6 +27,10 @@ export function createUserRepository(db) {
       return selectUsers().where('id', '=', userId).forNoKeyUpdate().executeTakeFirst();
     },
 
+    lockUserByEmail(email) {
+      return selectUsers().where('email', '=', email).forNoKeyUpdate().executeTakeFirst();
+    },
+
     updateUser(userId, changes) {
       return db.updateTable('users').set(changes).where('id', '=', userId).returningAll().executeTakeFirstOrThrow();
     },

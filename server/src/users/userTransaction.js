@@ -13,3 +13,13 @@ export function runUserTransaction(dependencies, userId, callback) {
     return callback({...dependencies, repositories}, user);
   });
 }
+
+/** Like `runUserTransaction`, and also throws a 401 when the session was revoked after authentication. */
+export function runSessionTransaction(dependencies, {user, sessionId}, callback) {
+  return runUserTransaction(dependencies, user.id, async (transaction, lockedUser) => {
+    if (!(await transaction.repositories.sessions.findSession(sessionId))) {
+      throw createUnauthorizedError('invalid_token');
+    }
+    return callback(transaction, lockedUser);
+  });
+}
