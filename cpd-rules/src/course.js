@@ -5,6 +5,11 @@ export const CODE_VALIDITY = {hoursBeforeStart: 2, hoursAfterEnd: 24};
 
 export const COURSE_SEARCH_LENGTH = 120;
 
+/** Only an offered course is listed, can be booked and has valid codes. */
+export function isCourseOffered(course) {
+  return course.published && course.provider.partnered;
+}
+
 export function hasCourseStarted(course, now) {
   return new Date(course.startsAt) <= now;
 }
