@@ -36,7 +36,7 @@ function startServerProcess({name, args, env, readyUrl, stdout = 'inherit'}) {
   async function waitUntilReady() {
     while (!(await isResponding(readyUrl))) {
       if (child.exitCode !== null || child.signalCode !== null) {
-        throw new Error(`${name} exited before it was ready.`);
+        throw new Error(`${name} did not start.`);
       }
       await sleep(POLL_INTERVAL_MS);
     }

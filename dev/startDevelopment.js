@@ -47,8 +47,8 @@ async function stopServers(failureMessage) {
 
 async function addServer(server) {
   servers.push(server);
-  server.exited.then(() => stopServers(`${server.name} has stopped.`));
   await server.waitUntilReady();
+  server.exited.then(() => stopServers(`${server.name} has stopped.`));
 }
 
 async function startDevelopment() {

@@ -81,15 +81,15 @@ function createApi(requestContext) {
     return {...(await request('GET', '/me', {user})), ...user};
   }
 
-  /** Waits for a message to `email` whose subject matches, and resolves to the newest with its first `link`. */
+  /** Waits for a message to `email` whose subject matches, and resolves to the newest as `{subject, text, link}`. */
   async function waitForMail(email, {subject = /./} = {}) {
     let message;
     await expect(async () => {
-      const {items} = await request('GET', '/dev/mailbox');
-      message = items.find(item => item.to === email && item.subject.match(subject));
+      const {items} = await request('GET', '/dev/mailbox', {params: {to: email}});
+      message = items.find(item => item.subject.match(subject));
       expect(message, `a message to ${email}`).toBeDefined();
     }).toPass({timeout: 15000});
-    return {...message, link: message.text.match(/https?:\/\/\S+/)?.[0]};
+    return message;
   }
 
   return {request, signIn, createActivity, createUser, waitForMail};
