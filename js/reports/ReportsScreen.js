@@ -1,6 +1,57 @@
-import {Screen, TabHeader} from '../components';
-import {commonStrings} from '../strings/common';
+import {calculateLoggedHours, isActivityInRange, listCycles} from 'cpd-rules';
+import {Banner, DropdownChip, IconTile, ListCard, ListRow, Screen, SectionHeader, TabHeader} from '../components';
+import {useCycleProgress} from '../dashboard/useCycleProgress';
+import {useToday} from '../services/useToday';
+import {formatCycleYears} from '../strings/format';
+import {reportStrings as strings} from '../strings/reports';
+import {useActivities, useSyncStatus, useUser} from '../sync';
+import {AuditCheckCard} from './audit/AuditCheckCard';
+import {countEvidenceFiles} from './summary/summaryReport';
+import {SummaryCard} from './SummaryCard';
 
-export function ReportsScreen() {
-  return <Screen header={<TabHeader title={commonStrings.tabs.Reports} />} />;
+export function ReportsScreen({navigation, route}) {
+  const user = useUser();
+  const activities = useActivities();
+  const {hasPulled} = useSyncStatus();
+  const today = useToday();
+  const {cycle, progress} = useCycleProgress(route.params?.cycleStartDate);
+  const cvActivityCount = activities.filter(activity => activity.verified || activity.evidence.length > 0).length;
+
+  const header = (
+    <TabHeader title={strings.title}>
+      <DropdownChip
+        title={strings.cycle}
+        label={formatCycleYears(cycle)}
+        value={cycle.startDate}
+        options={listCycles(today, user.profession).map(option => ({
+          value: option.startDate,
+          label: formatCycleYears(option),
+          description: strings.cycleOption(option, calculateLoggedHours(activities, option).activityCount),
+        }))}
+        onSelect={cycleStartDate => navigation.setParams({cycleStartDate})}
+      />
+    </TabHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      {!hasPulled && <Banner tone="warning" icon="cloud-download-outline" message={strings.notPulled} />}
+      <SummaryCard
+        progress={progress}
+        evidenceCount={countEvidenceFiles(activities.filter(activity => isActivityInRange(activity, cycle)))}
+        onExport={() => navigation.navigate('SummaryPreview', {cycleStartDate: cycle.startDate})}
+        onExportWithEvidence={() => navigation.navigate('EvidenceExport', {cycleStartDate: cycle.startDate})}
+      />
+      <SectionHeader title={strings.auditCheck} />
+      <AuditCheckCard cycle={cycle} progress={progress} />
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="card-account-details-outline" tone="verified" />}
+          title={strings.createCv}
+          subtitle={strings.cvDescription(cvActivityCount)}
+          onPress={() => navigation.navigate('CvEditor')}
+        />
+      </ListCard>
+    </Screen>
+  );
 }

@@ -1,1 +1,3 @@
-export const reportScreens = [];
+import {SummaryPreviewScreen} from './SummaryPreviewScreen';
+
+export const reportScreens = [{name: 'SummaryPreview', component: SummaryPreviewScreen}];

@@ -1,0 +1,77 @@
+import {calculateRequiredHours} from 'cpd-rules';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {Banner, Button, DateField, EmptyState, Header, Screen, useSnackbar} from '../components';
+import {useToday} from '../services/useToday';
+import {commonStrings} from '../strings/common';
+import {reportStrings} from '../strings/reports';
+import {useLocalValue, useLogbook, useUser} from '../sync';
+
+const strings = reportStrings.registrationQuestion;
+
+function FirstRegistrationDateForm({title, cycle, onBack, onSave}) {
+  const user = useUser();
+  const today = useToday();
+  const {control, handleSubmit, watch, formState} = useForm({defaultValues: {firstRegistrationDate: ''}});
+  const firstRegistrationDate = watch('firstRegistrationDate');
+  const saveButton = (
+    <Button
+      label={strings.save}
+      disabled={!firstRegistrationDate}
+      isBusy={formState.isSubmitting}
+      onPress={handleSubmit(onSave)}
+    />
+  );
+  return (
+    <Screen header={<Header title={title} onBack={onBack} />} footer={saveButton} background="surface">
+      <EmptyState isCompact icon="calendar-account-outline" title={strings.dateTitle} message={strings.dateMessage} />
+      <DateField
+        control={control}
+        name="firstRegistrationDate"
+        label={strings.dateLabel}
+        minimumDate={cycle.startDate}
+        maximumDate={today}
+      />
+      {firstRegistrationDate ? (
+        <Banner message={strings.estimate(cycle, calculateRequiredHours(cycle, {...user, firstRegistrationDate}))} />
+      ) : null}
+    </Screen>
+  );
+}
+
+/**
+ * Renders `children` once the required hours of `cycle` are known. Onboarding asks only about the current cycle, so
+ * for an earlier one this first asks whether the user was registered throughout. Both answers are saved offline.
+ */
+export function FirstRegistrationGate({title, cycle, children}) {
+  const user = useUser();
+  const today = useToday();
+  const {updateProfile} = useLogbook();
+  const showSnackbar = useSnackbar();
+  const [registeredSinceDate, setRegisteredSinceDate] = useLocalValue('registeredSinceDate', null);
+  const [isEnteringDate, setIsEnteringDate] = useState(false);
+  const showSaveError = () => showSnackbar(commonStrings.storageFailed);
+
+  const isConfirmed = registeredSinceDate !== null && registeredSinceDate <= cycle.startDate;
+  if (today <= cycle.endDate || user.firstRegistrationDate || isConfirmed) {
+    return children;
+  }
+  if (isEnteringDate) {
+    return (
+      <FirstRegistrationDateForm
+        title={title}
+        cycle={cycle}
+        onBack={() => setIsEnteringDate(false)}
+        onSave={changes => updateProfile(changes).catch(showSaveError)}
+      />
+    );
+  }
+  return (
+    <Screen header={<Header title={title} />} background="surface">
+      <EmptyState icon="card-account-details-outline" title={strings.title(cycle)} message={strings.message(cycle)}>
+        <Button label={strings.yes} onPress={() => setRegisteredSinceDate(cycle.startDate).catch(showSaveError)} />
+        <Button label={strings.no} variant="tonal" onPress={() => setIsEnteringDate(true)} />
+      </EmptyState>
+    </Screen>
+  );
+}

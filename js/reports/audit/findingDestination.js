@@ -1,0 +1,31 @@
+/**
+ * Returns the `navigation.navigate` arguments of the screen that resolves `finding`.
+ * A finding about one activity opens it; one about several opens the list, filtered and labelled `filterLabel`.
+ */
+export function getFindingDestination({kind, activityIds}, {cycle, progress, filterLabel}) {
+  const cycleStartDate = cycle.startDate;
+  switch (kind) {
+    case 'hours_outstanding':
+    case 'clinical_shortfall':
+      return progress.status === 'ended_short' ? ['ActivityForm'] : ['Courses'];
+    case 'hours_met':
+    case 'evidence_complete':
+      return ['Activities', {cycleStartDate}];
+    case 'not_registered':
+    case 'registration_lapsed':
+    case 'registration_rejected':
+    case 'registration_complete':
+      return ['EditProfile'];
+    case 'deleted_elsewhere':
+      // The list omits these activities, so they are opened one at a time.
+      return ['ActivityDetail', {activityId: activityIds[0]}];
+    default:
+      if (activityIds.length === 1) {
+        return [kind === 'no_provider' ? 'ActivityForm' : 'ActivityDetail', {activityId: activityIds[0]}];
+      }
+      return [
+        'Activities',
+        kind === 'no_evidence' ? {cycleStartDate, evidence: 'without'} : {cycleStartDate, activityIds, filterLabel},
+      ];
+  }
+}
