@@ -20,7 +20,7 @@ export function createApiClient({httpClient, files, tokenStore, onSessionEnd = (
   const sessionController = new AbortController();
   const transport = createTransport({httpClient, files, sessionSignal: sessionController.signal});
   const client = {request, download, close: () => sessionController.abort()};
-  let pendingRefresh = null;
+  const pendingRefreshes = new Map();
 
   async function getTokens() {
     if (sessionController.signal.aborted) {
@@ -56,6 +56,18 @@ export function createApiClient({httpClient, files, tokenStore, onSessionEnd = (
     }
   }
 
+  /** Requests that were rejected with the same token share one refresh. */
+  function rotateTokensOnce(rejectedTokens) {
+    const key = rejectedTokens.accessToken;
+    if (!pendingRefreshes.has(key)) {
+      pendingRefreshes.set(
+        key,
+        rotateTokens(rejectedTokens).finally(() => pendingRefreshes.delete(key)),
+      );
+    }
+    return pendingRefreshes.get(key);
+  }
+
   function reportSessionEnd(error) {
     if (error.code === 'account_deleted') {
       onSessionEnd('account_deleted');
@@ -77,10 +89,7 @@ export function createApiClient({httpClient, files, tokenStore, onSessionEnd = (
         throw error;
       }
     }
-    pendingRefresh ??= rotateTokens(tokens).finally(() => {
-      pendingRefresh = null;
-    });
-    await pendingRefresh;
+    await rotateTokensOnce(tokens);
     const refreshedTokens = await getTokens();
     try {
       return await send(refreshedTokens.accessToken);

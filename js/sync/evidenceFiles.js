@@ -54,7 +54,7 @@ export function createEvidenceFiles({store, view, client, files}) {
   }
 
   /** Records a download, or removes it when the evidence or the session ended while it was in flight. */
-  async function keepDownload({id, activityId}, localPaths) {
+  async function keepDownload({id, activityId}, path, localPaths) {
     try {
       await store.updateActivity(activityId, record => {
         if (!listEvidence(record).some(item => item.id === id)) {
@@ -63,9 +63,7 @@ export function createEvidenceFiles({store, view, client, files}) {
         return {...record, localPaths: {...record.localPaths, ...localPaths}};
       });
     } catch (error) {
-      if (error.code !== 'storage_failed') {
-        await removeAll([getDirectory(id)]);
-      }
+      await removeAll([path]);
       throw error;
     }
   }
@@ -90,7 +88,7 @@ export function createEvidenceFiles({store, view, client, files}) {
     const path = getOriginalPath(evidence);
     return downloadOnce(path, async () => {
       await downloadEvidence(client, evidenceId, path);
-      await keepDownload(evidence, {[evidenceId]: path});
+      await keepDownload(evidence, path, {[evidenceId]: path});
     });
   }
 
@@ -107,7 +105,7 @@ export function createEvidenceFiles({store, view, client, files}) {
     const preview = downloadOnce(path, async () => {
       if (!(await files.exists(path))) {
         await downloadEvidencePreview(client, evidenceId, path);
-        await keepDownload(evidence, {});
+        await keepDownload(evidence, path, {});
       }
     });
     return localPath ? preview.catch(() => localPath) : preview;

@@ -14,7 +14,16 @@ export function createUpload({id, activityId, fileName, mimeType, sizeBytes, cre
   return {id, activityId, fileName, mimeType, sizeBytes, createdAt, ...PENDING_UPLOAD_STATE};
 }
 
+/** An edit is later than every version that the phone knows, even when its clock is slow. */
+function getEditTimestamp({server, edits}, now) {
+  const knownTimes = [server, ...edits].filter(Boolean).map(({updatedAt}) => Date.parse(updatedAt) + 1);
+  return new Date(Math.max(now, ...knownTimes)).toISOString();
+}
+
 export function applyEdit(record, changes, now) {
+  if (record.isDeleted && record.server) {
+    throw new LogbookError('activity_not_found', `Activity ${record.id} was deleted on this phone`);
+  }
   const current = toLocalActivity(record);
   const fields = pickEditableFields({...current, ...changes});
   if (current && JSON.stringify(fields) === JSON.stringify(pickEditableFields(current))) {
@@ -25,8 +34,7 @@ export function applyEdit(record, changes, now) {
   const signedValues = isVerified ? VERIFIED_READ_ONLY_FIELDS.map(name => [name, current[name]]) : [];
   const edit = createEdit({
     fields: {...fields, ...Object.fromEntries(signedValues)},
-    // Later than the version that it is based on, even when this phone's clock is slow.
-    updatedAt: new Date(current ? Math.max(now, Date.parse(current.updatedAt) + 1) : now).toISOString(),
+    updatedAt: getEditTimestamp(record, now),
     createdAt: current?.createdAt ?? new Date(now).toISOString(),
     clearsVerified: Boolean(current?.verified) && !isVerified,
   });

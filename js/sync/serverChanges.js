@@ -32,10 +32,10 @@ export function requeueLostChanges(record, restoredActivity) {
 
 /** A pending edit stays on top of the new version: the server decides the conflict when the edit is sent. */
 export function mergeServerActivity(record, activity) {
-  if (record.isOrphaned) {
-    return record;
-  }
-  return setServerVersion(record.isUnconfirmed ? requeueLostChanges(record, activity) : record, activity);
+  // Only a restored server reports an orphan as live; its unsynced work is then sent after all.
+  const liveRecord = {...record, isOrphaned: false};
+  const isRestored = record.isUnconfirmed || record.isOrphaned;
+  return setServerVersion(isRestored ? requeueLostChanges(liveRecord, activity) : liveRecord, activity);
 }
 
 export function mergeTombstone(record) {

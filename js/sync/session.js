@@ -1,3 +1,4 @@
+import {ApiError} from '../api/ApiError';
 import {logOut} from '../api/auth';
 import {createApiClient} from '../api/client';
 import {getUser} from '../api/me';
@@ -37,6 +38,7 @@ export function createSession(services, {getNow = Date.now} = {}) {
   const enqueue = createSerialQueue();
   const emitter = createEmitter();
   let state = {...initialState, status: 'loading'};
+  let signOutCount = 0;
 
   function setState(changes) {
     state = {...initialState, ...changes};
@@ -133,9 +135,21 @@ export function createSession(services, {getNow = Date.now} = {}) {
   }
 
   async function signIn(tokens) {
+    const signOutCountAtStart = signOutCount;
     const candidateTokenStore = createMemoryTokenStore(tokens);
     const user = await getUser(createApiClient({httpClient, files, tokenStore: candidateTokenStore}));
+    if (signOutCount !== signOutCountAtStart) {
+      throw new ApiError({code: 'cancelled'});
+    }
     await enqueue(async () => activateUser(user, await candidateTokenStore.getTokens()));
+  }
+
+  function signOut() {
+    signOutCount += 1;
+    return enqueue(async () => {
+      await revokeTokens();
+      await endSession({});
+    });
   }
 
   return {
@@ -150,11 +164,7 @@ export function createSession(services, {getNow = Date.now} = {}) {
     /** Stops syncing and leaves the phone's data as it is. */
     stop: () => enqueue(() => state.logbook?.close()),
     signIn,
-    signOut: () =>
-      enqueue(async () => {
-        await revokeTokens();
-        await endSession({});
-      }),
+    signOut,
     eraseDeletedAccount: () => enqueue(() => endSession({signOutReason: 'account_deleted'})),
   };
 }

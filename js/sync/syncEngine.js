@@ -100,6 +100,9 @@ export function createSyncEngine({store, view, client, services, getNow}) {
     isReachable = true;
     retryDelayMs = FIRST_RETRY_DELAY_MS;
     view.setNetworkState({isOnline: isOnline()});
+    if (!hasConnection) {
+      uploadQueue.interrupt();
+    }
     requestPass();
   });
 

@@ -1,3 +1,4 @@
+import {ApiError} from '../api/ApiError';
 import {uploadEvidence} from '../api/evidence';
 import {listPendingRemovals} from './activityRecord';
 import {updateUpload} from './localChanges';
@@ -6,6 +7,8 @@ import {acknowledgeUpload, mergeTombstone} from './serverChanges';
 
 export const MAX_UPLOAD_ATTEMPTS = 5;
 const FIRST_BACKOFF_MS = 2000;
+/** After a failure of the phone itself, such as a full disk, which cannot be recorded as an attempt. */
+const LOCAL_FAILURE_BACKOFF_MS = 5 * 60_000;
 
 /** An upload waits for its activity, and for removals that make room under the file limit. */
 function listReadyUploads(record) {
@@ -23,6 +26,7 @@ export function createUploadQueue({store, view, client, files, isOnline, checkCo
   const enqueue = createSerialQueue();
   const backoffTimers = new Map();
   let isStopped = false;
+  let controller = new AbortController();
 
   const listUploads = () => view.listUnsyncedRecords().flatMap(listReadyUploads);
   const findNextUpload = () => !isStopped && isOnline() && listUploads().find(({id}) => !backoffTimers.has(id));
@@ -32,13 +36,13 @@ export function createUploadQueue({store, view, client, files, isOnline, checkCo
     backoffTimers.clear();
   }
 
-  function startBackoff({id, attemptCount}) {
+  function startBackoff({id, attemptCount}, delayMs = FIRST_BACKOFF_MS * 2 ** attemptCount) {
     const resume = () => {
       backoffTimers.delete(id);
       drain();
     };
     if (!isStopped) {
-      backoffTimers.set(id, setTimeout(resume, FIRST_BACKOFF_MS * 2 ** attemptCount));
+      backoffTimers.set(id, setTimeout(resume, delayMs));
     }
   }
 
@@ -47,7 +51,7 @@ export function createUploadQueue({store, view, client, files, isOnline, checkCo
   }
 
   async function sendFile({activityId, id, fileName, mimeType}, path) {
-    const controller = new AbortController();
+    controller = new AbortController();
     const unsubscribe = store.subscribe(() => {
       if (!(id in store.getActivityRecord(activityId).localPaths)) {
         controller.abort();
@@ -67,8 +71,11 @@ export function createUploadQueue({store, view, client, files, isOnline, checkCo
   }
 
   async function handleFailure(upload, error) {
-    if (error.code === 'cancelled' || error.status === 401) {
-      return startBackoff(upload);
+    if (!(error instanceof ApiError)) {
+      throw error;
+    }
+    if (error.code === 'cancelled') {
+      return undefined;
     }
     if (error.code === 'activity_deleted') {
       return store.updateActivity(upload.activityId, mergeTombstone);
@@ -108,7 +115,7 @@ export function createUploadQueue({store, view, client, files, isOnline, checkCo
           await attemptUpload(upload);
         } catch (error) {
           onError(error);
-          startBackoff(upload);
+          startBackoff(upload, LOCAL_FAILURE_BACKOFF_MS);
         }
       }
     });
@@ -116,6 +123,8 @@ export function createUploadQueue({store, view, client, files, isOnline, checkCo
 
   return {
     drain,
+    /** Cancels the upload in flight without counting it as an attempt. */
+    interrupt: () => controller.abort(),
     /** Attempts every pending upload now, and resolves to whether none is left. */
     async flush() {
       clearBackoffTimers();
