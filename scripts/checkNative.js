@@ -75,6 +75,7 @@ function checkBundle(platform) {
 
 function listExpectedNativePackages(platform) {
   return Object.keys(dependencies)
+    .filter(name => name !== 'react-native')
     .filter(name => fs.readdirSync(getPackagePath(name)).some(fileName => fileName.endsWith('.podspec')))
     .filter(name => reactNativeConfig.dependencies[name]?.platforms[platform] !== null);
 }
