@@ -35,3 +35,4 @@ export {Touchable} from './Touchable';
 export {useAnimationDuration} from './useAnimationDuration';
 export {useAnnouncement} from './useAnnouncement';
 export {useDiscardGuard} from './useDiscardGuard';
+export {useSaveErrorHandler} from './useSaveErrorHandler';

@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {getLocalDate, listCycles} from 'cpd-rules';
-import {Banner} from '../components';
+import {Banner, useSaveErrorHandler} from '../components';
 import {useToday} from '../services/useToday';
 import {dashboardStrings} from '../strings/dashboard';
 import {useLocalValue, useUser} from '../sync';
 import {useCycleProgress} from './useCycleProgress';
 
 const strings = dashboardStrings.closedCycle;
-const NO_DATES = [];
 
 function ClosedCycleCard({startDate, onDismiss}) {
   const navigation = useNavigation();
@@ -33,7 +32,8 @@ function ClosedCycleCard({startDate, onDismiss}) {
 export function ClosedCycleCards() {
   const today = useToday();
   const user = useUser();
-  const [dismissedStartDates, setDismissedStartDates] = useLocalValue('dismissedClosedCycles', NO_DATES);
+  const [dismissedStartDates, setDismissedStartDates] = useLocalValue('dismissedClosedCycles', []);
+  const handleSaveError = useSaveErrorHandler();
   const signUpDate = getLocalDate(new Date(user.createdAt));
 
   return listCycles(today, user.profession)
@@ -44,7 +44,7 @@ export function ClosedCycleCards() {
       <ClosedCycleCard
         key={startDate}
         startDate={startDate}
-        onDismiss={() => setDismissedStartDates([...dismissedStartDates, startDate])}
+        onDismiss={() => setDismissedStartDates([...dismissedStartDates, startDate]).catch(handleSaveError)}
       />
     ));
 }

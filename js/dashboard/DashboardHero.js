@@ -4,10 +4,8 @@ import {Icon, IconButton, Text} from '../components';
 import {dashboardStrings} from '../strings/dashboard';
 import {formatDateRange, formatHours} from '../strings/format';
 import {useUser} from '../sync';
-import {createStylesHook, radii, spacing} from '../theme';
+import {createStylesHook, radii, sizes, spacing} from '../theme';
 import {ProgressRing} from './ProgressRing';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 function Figure({value, caption}) {
   return (
@@ -54,7 +52,7 @@ export function DashboardHero({cycle, progress, placeholder}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const user = useUser();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useWindowDimensions().width < sizes.narrowWindow;
 
   return (
     <View style={styles.hero}>

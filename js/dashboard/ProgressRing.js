@@ -6,7 +6,7 @@ import {formatNumber} from '../strings/format';
 import {useTheme} from '../theme';
 
 const STROKE_WIDTH = 13;
-const DISPLAY_CHARACTER_WIDTH = 24;
+const DIGIT_WIDTH_EM = 0.62;
 
 /** Prints the logged total and fills by the hours that count. Without `progress` it is an empty track. */
 export function ProgressRing({progress, size}) {
@@ -14,7 +14,7 @@ export function ProgressRing({progress, size}) {
   const duration = useAnimationDuration(700);
   const fill = progress ? Math.min(100, (progress.countedHours / progress.requiredHours) * 100) : 0;
   const total = progress ? formatNumber(progress.totalHours) : '';
-  const isTotalLong = total.length * DISPLAY_CHARACTER_WIDTH > size - 2 * STROKE_WIDTH;
+  const fontSize = Math.min(size / 4, (size - 2 * STROKE_WIDTH) / (total.length * DIGIT_WIDTH_EM));
 
   return (
     <View
@@ -34,7 +34,11 @@ export function ProgressRing({progress, size}) {
       />
       {progress && (
         <View style={styles.center}>
-          <Text variant={isTotalLong ? 'title' : 'display'} color="heroText" maxFontSizeMultiplier={1}>
+          <Text
+            variant="display"
+            color="heroText"
+            maxFontSizeMultiplier={1}
+            style={{fontSize, lineHeight: fontSize + 6}}>
             {total}
           </Text>
           <Text variant="secondary" color="heroTextSecondary" maxFontSizeMultiplier={1.15}>

@@ -1,7 +1,6 @@
 import {addDays, getRegistrationYearForDate} from 'cpd-rules';
-import {Banner, useSnackbar} from '../components';
+import {Banner, useSaveErrorHandler, useSnackbar} from '../components';
 import {useToday} from '../services/useToday';
-import {commonStrings} from '../strings/common';
 import {dashboardStrings} from '../strings/dashboard';
 import {useLocalValue, useLogbook, useUser} from '../sync';
 
@@ -14,9 +13,10 @@ export function RenewalCard() {
   const {registrationExpiry, profession} = useUser();
   const {updateProfile} = useLogbook();
   const showSnackbar = useSnackbar();
-  const [nextPromptDate, setNextPromptDate] = useLocalValue('nextRenewalPromptDate', today);
+  const handleSaveError = useSaveErrorHandler();
+  const [nextPromptDate, setNextPromptDate] = useLocalValue('nextRenewalPromptDate', null);
 
-  if (today <= registrationExpiry || today < nextPromptDate) {
+  if (today <= registrationExpiry || (nextPromptDate && today < nextPromptDate)) {
     return null;
   }
 
@@ -24,7 +24,7 @@ export function RenewalCard() {
   const confirmRenewal = () =>
     updateProfile({registrationExpiry: nextExpiry}).then(
       () => showSnackbar(strings.saved(nextExpiry)),
-      () => showSnackbar(commonStrings.storageFailed),
+      handleSaveError,
     );
 
   return (
@@ -35,7 +35,10 @@ export function RenewalCard() {
       message={strings.message(registrationExpiry)}
       actions={[
         {label: strings.confirm(nextExpiry), onPress: confirmRenewal},
-        {label: strings.postpone, onPress: () => setNextPromptDate(addDays(today, POSTPONE_DAYS))},
+        {
+          label: strings.postpone,
+          onPress: () => setNextPromptDate(addDays(today, POSTPONE_DAYS)).catch(handleSaveError),
+        },
       ]}
     />
   );

@@ -19,10 +19,11 @@ export function OnboardingNavigator() {
   const form = useProfileForm(draftValues);
   const {subscribe} = form;
 
-  useEffect(
-    () => subscribe({formState: {values: true}, callback: ({values}) => setDraftValues({...values})}),
-    [subscribe, setDraftValues],
-  );
+  useEffect(() => {
+    // A draft that cannot be stored must not interrupt typing: the form still holds the values.
+    const storeDraft = ({values}) => setDraftValues({...values}).catch(() => {});
+    return subscribe({formState: {values: true}, callback: storeDraft});
+  }, [subscribe, setDraftValues]);
 
   return (
     <FormProvider {...form}>

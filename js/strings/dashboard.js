@@ -47,7 +47,8 @@ export const dashboardStrings = {
     message: ({totalHours, requiredHours}) =>
       `You logged ${formatNumber(totalHours)} of ${formatCount(requiredHours, 'hour')}.`,
     metSuffix: 'Hours met.',
-    shortSuffix: ({effectiveOutstandingHours}) => `It ended ${formatHours(effectiveOutstandingHours)} short.`,
+    shortSuffix: ({effectiveOutstandingHours, outstandingHours}) =>
+      `It ended ${formatCount(effectiveOutstandingHours, effectiveOutstandingHours > outstandingHours ? 'clinical hour' : 'hour')} short.`,
     action: 'View its summary',
   },
   renewal: {

@@ -2,7 +2,7 @@ export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
 
 export const radii = {field: 14, card: 20, sheet: 28, pill: 999};
 
-export const sizes = {touchTarget: 48, control: 52};
+export const sizes = {touchTarget: 48, control: 52, narrowWindow: 360};
 
 export const typography = {
   display: {fontSize: 38, lineHeight: 44, fontWeight: '700'},
