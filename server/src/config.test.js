@@ -50,9 +50,12 @@ describe('loadConfig', () => {
     expect(() => loadConfig({...ENVIRONMENT, S3_BUCKET: 'cuspid'})).toThrow('exactly one of');
   });
 
-  it.each(['ap-southeast-2', 'ap-southeast-4', 'australia-southeast1', 'syd1', 'ap-sydney-1'])('accepts the region %s', region => {
-    expect(loadConfig({...S3_ENVIRONMENT, S3_REGION: region}).storage).toEqual({bucket: 'cuspid', region});
-  });
+  it.each(['ap-southeast-2', 'ap-southeast-4', 'australia-southeast1', 'syd1', 'ap-sydney-1'])(
+    'accepts the region %s',
+    region => {
+      expect(loadConfig({...S3_ENVIRONMENT, S3_REGION: region}).storage).toEqual({bucket: 'cuspid', region});
+    },
+  );
 
   it.each(['', 'us-east-1', 'ap-southeast-1', 'ap-southeast-6', 'auto'])('refuses the region %j', region => {
     expect(() => loadConfig({...S3_ENVIRONMENT, S3_REGION: region})).toThrow('S3_REGION');

@@ -35,7 +35,11 @@ async function startBlockedSignUp(server, email) {
   await connection.query('begin; lock table sessions in exclusive mode');
   const response = signUp(server, email);
   const countBlockedQueries = async () =>
-    (await context.pool.query("select from pg_stat_activity where datname = current_database() and wait_event = 'relation'")).rowCount;
+    (
+      await context.pool.query(
+        "select from pg_stat_activity where datname = current_database() and wait_event = 'relation'",
+      )
+    ).rowCount;
   await expect.poll(countBlockedQueries, POLL_OPTIONS).toBeGreaterThan(0);
   return {response, connection, releaseLock: () => connection.release(true)};
 }
@@ -83,7 +87,10 @@ describe('the production server', () => {
     await dropOtherConnections(connection);
     releaseLock();
 
-    expect([(await response).status, await context.repositories.users.findUserByEmail(email)]).toEqual([503, undefined]);
+    expect([(await response).status, await context.repositories.users.findUserByEmail(email)]).toEqual([
+      503,
+      undefined,
+    ]);
   });
 
   it('serves requests and runs jobs again after all its connections were dropped', async () => {
@@ -96,5 +103,24 @@ describe('the production server', () => {
     await signUp(server, secondEmail);
 
     await expect.poll(listRecipients, POLL_OPTIONS).toContain(secondEmail);
+  });
+
+  it('runs jobs again after losing its connection while it recorded a job’s result', async () => {
+    await context.pool.query(`
+      create sequence completion_count;
+      create function drop_first_completion() returns trigger language plpgsql as $$
+      begin
+        perform pg_terminate_backend(pg_backend_pid()) where nextval('completion_count') = 1;
+        return old;
+      end $$;
+      create trigger drop_first_completion before delete on graphile_worker._private_jobs
+        for each row execute function drop_first_completion()`);
+    const server = await startServer();
+    const email = generateEmail();
+    await Promise.all([server.waitForLogEntry('job runner ended; restarting'), signUp(server, generateEmail())]);
+
+    await signUp(server, email);
+
+    await expect.poll(listRecipients, POLL_OPTIONS).toContain(email);
   });
 });

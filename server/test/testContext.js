@@ -8,8 +8,7 @@ import {createRateLimiter} from '../src/auth/rateLimiter.js';
 import {addMilliseconds} from '../src/clock.js';
 import {dropDatabase} from '../src/database/administration.js';
 import {connectDatabase} from '../src/database/connect.js';
-import {createTaskList} from '../src/jobs/worker.js';
-import {createWorkerLogger} from '../src/jobs/workerLogger.js';
+import {createWorkerOptions} from '../src/jobs/worker.js';
 import {createLogger} from '../src/logger.js';
 import {createRepositories} from '../src/repositories.js';
 import {createStorage} from '../src/storage/createStorage.js';
@@ -73,12 +72,7 @@ export async function createTestContext({config: configOverrides, ...overrides} 
       await database.pool.query(
         'select from graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())',
       );
-      await runOnce({
-        pgPool: database.pool,
-        taskList: createTaskList(dependencies),
-        logger: createWorkerLogger(logger),
-        noHandleSignals: true,
-      });
+      await runOnce(createWorkerOptions(database.pool, dependencies));
     },
 
     async close() {

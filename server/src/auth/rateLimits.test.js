@@ -92,7 +92,11 @@ describe('the limits per IP address', () => {
   function createSender(path, trustedProxyCount) {
     const app = createApp({...context.dependencies, config: {...context.config, trustedProxyCount}});
     return forwardedFor =>
-      createTestClient(app).post(path, {email: generateEmail(), password: 'any password'}, {'X-Forwarded-For': forwardedFor});
+      createTestClient(app).post(
+        path,
+        {email: generateEmail(), password: 'any password'},
+        {'X-Forwarded-For': forwardedFor},
+      );
   }
 
   function exhaustCounters() {

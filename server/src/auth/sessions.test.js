@@ -69,7 +69,11 @@ describe('POST /auth/refresh', () => {
     const firstSession = await createTestUser(context);
     const latestSession = await refreshSession(await refreshSession(firstSession));
 
-    const responses = [await postRefresh(firstSession), await postRefresh(latestSession), await latestSession.client.get('/me')];
+    const responses = [
+      await postRefresh(firstSession),
+      await postRefresh(latestSession),
+      await latestSession.client.get('/me'),
+    ];
 
     expect(responses.map(getOutcome)).toEqual([INVALID_TOKEN, INVALID_TOKEN, INVALID_TOKEN]);
   });

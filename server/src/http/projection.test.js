@@ -17,7 +17,10 @@ describe('createProjection', () => {
   });
 
   it('uses the matching option of a discriminated union', () => {
-    const schema = z.discriminatedUnion('kind', [z.object({kind: z.literal('empty')}), itemSchema.extend({kind: z.literal('item')})]);
+    const schema = z.discriminatedUnion('kind', [
+      z.object({kind: z.literal('empty')}),
+      itemSchema.extend({kind: z.literal('item')}),
+    ]);
 
     expect(createProjection(schema)({kind: 'empty', ...item})).toEqual({kind: 'empty'});
   });

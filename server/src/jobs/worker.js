@@ -3,11 +3,22 @@ import {modules} from '../modules/index.js';
 import {createWorkerLogger} from './workerLogger.js';
 
 const CONCURRENT_JOB_COUNT = 4;
-const RESTART_DELAY_MS = 5000;
+const RESTART_DELAY_MS = 2000;
 
 /** @returns {Record<string, (payload: object) => Promise<void>>} The tasks of every module, by name. */
 export function createTaskList(dependencies) {
   return Object.assign({}, ...modules.map(module => module.createTasks?.(dependencies)));
+}
+
+export function createWorkerOptions(pool, dependencies) {
+  return {
+    pgPool: pool,
+    taskList: createTaskList(dependencies),
+    noHandleSignals: true,
+    logger: createWorkerLogger(dependencies.logger),
+    // Without batching, the query that records a job's result is not awaited, and its failure ends the process.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
+  };
 }
 
 /**
@@ -16,12 +27,9 @@ export function createTaskList(dependencies) {
  */
 export function startWorker(pool, dependencies) {
   const options = {
-    pgPool: pool,
-    taskList: createTaskList(dependencies),
+    ...createWorkerOptions(pool, dependencies),
     parsedCronItems: parseCronItems(modules.flatMap(module => module.cronItems ?? [])),
     concurrency: CONCURRENT_JOB_COUNT,
-    noHandleSignals: true,
-    logger: createWorkerLogger(dependencies.logger),
   };
   let isStopped = false;
   let runnerPromise;
@@ -29,7 +37,7 @@ export function startWorker(pool, dependencies) {
 
   function scheduleRestart(error) {
     if (!isStopped) {
-      dependencies.logger.error({err: error}, `job runner ended; restarting in ${RESTART_DELAY_MS} ms`);
+      dependencies.logger.error({err: error}, 'job runner ended; restarting');
       runnerPromise = null;
       restartTimer = setTimeout(startRunner, RESTART_DELAY_MS);
     }
@@ -45,8 +53,9 @@ export function startWorker(pool, dependencies) {
     async stop() {
       isStopped = true;
       clearTimeout(restartTimer);
-      const runner = await runnerPromise;
-      await runner?.stop();
+      await runnerPromise
+        ?.then(runner => runner.stop())
+        .catch(error => dependencies.logger.warn({err: error}, 'job runner had ended before the shutdown'));
     },
   };
 }

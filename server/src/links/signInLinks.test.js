@@ -1,6 +1,14 @@
 import {describe, expect, it} from 'vitest';
 import {listTablesContaining} from '../../test/databaseContents.js';
-import {getOutcome, logIn, receiveLinkToken, requestLinkToken, signInByLink, signUpConfirmedUser, signUpTestUser} from '../../test/testAccount.js';
+import {
+  getOutcome,
+  logIn,
+  receiveLinkToken,
+  requestLinkToken,
+  signInByLink,
+  signUpConfirmedUser,
+  signUpTestUser,
+} from '../../test/testAccount.js';
 import {setUpTestContext} from '../../test/testContext.js';
 import {createTestUser, generateEmail} from '../../test/testUser.js';
 import {MINUTE_MS} from '../clock.js';
@@ -146,7 +154,11 @@ describe.each([
 
     await verifyToken(await getToken(context, email));
 
-    const responses = [await client.get('/me'), await context.client.post('/auth/refresh', {refreshToken}), await logIn(context, email)];
+    const responses = [
+      await client.get('/me'),
+      await context.client.post('/auth/refresh', {refreshToken}),
+      await logIn(context, email),
+    ];
     expect(responses.map(response => response.status)).toEqual([401, 401, 401]);
   });
 

@@ -8,7 +8,7 @@ import {createUserRepository} from '../users/userRepository.js';
 import {createUserRoutes} from '../users/userRoutes.js';
 
 /**
- * @param {import('./index.js').Module[]} userDataModules The modules that react to a change of an account.
+ * @param {import('./index.js').Module[]} userDataModules The modules that take part in deleting an account.
  * @returns {import('./index.js').Module}
  */
 export function createAccountsModule(userDataModules) {

@@ -10,10 +10,8 @@ import {logbookModule} from './logbook.js';
  * @property {(dependencies) => import('../http/registerRoute.js').Route[]} [createRoutes]
  * @property {(dependencies) => Record<string, Function>} [createTasks] graphile-worker tasks by name.
  * @property {import('graphile-worker').CronItem[]} [cronItems]
- * @property {(dependencies, user) => Promise<void>} [onRegistrationChange] Runs after `firstRegistrationDate` or
- *   `profession` has changed. `dependencies.repositories` is bound to that transaction, which has locked the user.
- * @property {(dependencies, user) => Promise<void>} [onAccountDeletion] Runs in the same way, before the user's row
- *   is deleted and the deletion cascades.
+ * @property {(dependencies, user) => Promise<void>} [onAccountDeletion] Runs before the user's row is deleted and the
+ *   deletion cascades. `dependencies.repositories` is bound to that transaction, which has locked the user.
  */
 
 export const userDataModules = [logbookModule, coursesModule, exportsModule];

@@ -20,7 +20,9 @@ async function requestDeletionLink() {
 
 describe('the page of an emailed link', () => {
   it('links to the app with the token', async () => {
-    expect(await readPage(context.client.get('/sign-in?token=abc-123'))).toContain('href="cuspid://sign-in?token=abc-123"');
+    expect(await readPage(context.client.get('/sign-in?token=abc-123'))).toContain(
+      'href="cuspid://sign-in?token=abc-123"',
+    );
   });
 
   it('does not use the link', async () => {
@@ -52,7 +54,9 @@ describe('the account deletion page', () => {
   });
 
   it('keeps an invalid email in the field, as text', async () => {
-    expect(await readPage(submitForm('/delete-account', {email: '"><b>mia'}))).toContain('value="&quot;&gt;&lt;b&gt;mia"');
+    expect(await readPage(submitForm('/delete-account', {email: '"><b>mia'}))).toContain(
+      'value="&quot;&gt;&lt;b&gt;mia"',
+    );
   });
 
   it('answers the same whether or not the email has an account', async () => {
@@ -119,7 +123,9 @@ describe('the app association files', () => {
   it('give the iOS app the sign-in path only', async () => {
     const {body} = await getFile('apple-app-site-association', {appleTeamId: 'ABCDE12345'});
 
-    expect(body.applinks.details).toEqual([{appIDs: ['ABCDE12345.au.cuspid.logbook'], components: [{'/': '/sign-in'}]}]);
+    expect(body.applinks.details).toEqual([
+      {appIDs: ['ABCDE12345.au.cuspid.logbook'], components: [{'/': '/sign-in'}]},
+    ]);
   });
 
   it('name the Android app and its certificates', async () => {

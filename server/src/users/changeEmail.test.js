@@ -1,5 +1,12 @@
 import {describe, expect, it} from 'vitest';
-import {getOutcome, logIn, receiveLinkToken, signUpConfirmedUser, signUpTestUser, TEST_PASSWORD} from '../../test/testAccount.js';
+import {
+  getOutcome,
+  logIn,
+  receiveLinkToken,
+  signUpConfirmedUser,
+  signUpTestUser,
+  TEST_PASSWORD,
+} from '../../test/testAccount.js';
 import {setUpTestContext} from '../../test/testContext.js';
 import {createTestUser, generateEmail} from '../../test/testUser.js';
 

@@ -1,5 +1,13 @@
 import {describe, expect, it} from 'vitest';
-import {getOutcome, logIn, signInByLink, signUpConfirmedUser, signUpTestUser, TEST_PASSWORD, toSession} from '../../test/testAccount.js';
+import {
+  getOutcome,
+  logIn,
+  signInByLink,
+  signUpConfirmedUser,
+  signUpTestUser,
+  TEST_PASSWORD,
+  toSession,
+} from '../../test/testAccount.js';
 import {setUpTestContext} from '../../test/testContext.js';
 import {createTestUser} from '../../test/testUser.js';
 import {changePassword, PASSWORD_RECOVERY_WINDOW_MS} from './credentialService.js';
@@ -14,7 +22,9 @@ describe('PUT /me/password', () => {
 
     await client.put('/me/password', {currentPassword: TEST_PASSWORD, newPassword});
 
-    expect([(await logIn(context, email)).status, (await logIn(context, email, newPassword)).status]).toEqual([401, 200]);
+    expect([(await logIn(context, email)).status, (await logIn(context, email, newPassword)).status]).toEqual([
+      401, 200,
+    ]);
   });
 
   it('signs out other phones and not this one', async () => {
@@ -67,10 +77,18 @@ describe('PUT /me/password', () => {
   it('fails when the session is revoked while the request is in progress', async () => {
     const {email} = await signUpTestUser(context);
     const user = await context.repositories.users.findUserByEmail(email);
-    const session = await context.db.selectFrom('sessions').select('id').where('userId', '=', user.id).executeTakeFirst();
+    const session = await context.db
+      .selectFrom('sessions')
+      .select('id')
+      .where('userId', '=', user.id)
+      .executeTakeFirst();
     await signInByLink(context, email);
 
-    const change = changePassword(context.dependencies, {user, sessionId: session.id}, {currentPassword: TEST_PASSWORD, newPassword});
+    const change = changePassword(
+      context.dependencies,
+      {user, sessionId: session.id},
+      {currentPassword: TEST_PASSWORD, newPassword},
+    );
 
     await expect(change).rejects.toMatchObject({code: 'invalid_token'});
   });

@@ -24,8 +24,7 @@ export function createUserRoutes(dependencies, userDataModules) {
       summary: 'Change any of the profile fields',
       body: profileChangesSchema,
       response: userSchema,
-      handler: async ({user, body}) =>
-        toUserResponse(await updateProfile(dependencies, userDataModules, user.id, body)),
+      handler: async ({user, body}) => toUserResponse(await updateProfile(dependencies, user.id, body)),
     },
     {
       method: 'delete',
