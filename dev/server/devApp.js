@@ -48,6 +48,8 @@ export function createDevApp({dependencies, mailbox, previewUrl, isMemoryMode}) 
     return context.redirect('/dev', 303);
   });
 
+  devModules.forEach(module => module.addRoutes?.(app, dependencies));
+
   // The dev page needs the server's stylesheet whatever the switches say.
   app.get('/page.css', forwardToApi);
   app.all('*', applySwitches, forwardToApi);

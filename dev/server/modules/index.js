@@ -11,6 +11,7 @@ import {logbookDevModule} from './logbook.js';
  *   `{mia, newcomer}`, each `{user, isNew}`; `isNew` is true when this start created the user.
  * @property {(dependencies) => Promise<{title: string, description: string, text: string}[]>} [listQrCodes] The codes
  *   for the dev page. `text` is the content of the code.
+ * @property {(app: import('hono').Hono, dependencies) => void} [addRoutes] Adds routes under /dev.
  */
 
 /** @type {DevModule[]} */
