@@ -1,4 +1,4 @@
-/** @typedef {import('./schema').paths['/sync']['get']['responses'][200]['content']['application/json']} SyncPage */
+/** @typedef {import('./schema').components['schemas']['SyncPage']} SyncPage */
 
 /** A page can hold hundreds of activities, which a slow connection needs longer for. */
 const SYNC_PAGE_TIMEOUT_MS = 30_000;

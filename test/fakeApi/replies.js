@@ -12,3 +12,7 @@ export const replyError = (status, code, fields) => reply(status, {error: code, 
 export function failWithNetworkError() {
   throw new Error('Network Error');
 }
+
+export function rejectOnAbort(signal) {
+  return new Promise((resolve, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted'))));
+}

@@ -1,0 +1,33 @@
+import {randomUUID} from 'node:crypto';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {getLoopbackUrl, probePort, startApi} from '../../dev/processes';
+import {dropDatabase, getSiblingDatabaseUrl} from '../../server/src/database/administration';
+
+const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/cuspid';
+
+/** Runs the real API on a new PostgreSQL database for the tests of one file. `server.url` is set before they start. */
+export function setUpApiServer() {
+  const databaseUrl = getSiblingDatabaseUrl(DATABASE_URL, `cuspid_sync_${randomUUID().slice(0, 8)}`);
+  const server = {url: null};
+  let dataDirectory;
+  let apiProcess;
+
+  beforeAll(async () => {
+    const apiPort = await probePort(0);
+    dataDirectory = await mkdtemp(path.join(tmpdir(), 'cuspid-sync-'));
+    const env = {DATABASE_URL: databaseUrl, DATA_DIRECTORY: dataDirectory};
+    apiProcess = startApi({apiPort, previewPort: apiPort, env, stdout: 'ignore'});
+    await apiProcess.waitUntilReady();
+    server.url = getLoopbackUrl(apiPort);
+  });
+
+  afterAll(async () => {
+    await apiProcess.stop();
+    await rm(dataDirectory, {recursive: true});
+    await dropDatabase(databaseUrl);
+  });
+
+  return server;
+}
