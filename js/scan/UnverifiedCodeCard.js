@@ -1,3 +1,37 @@
+import {useNavigation} from '@react-navigation/native';
+import {Banner, useConfirm, useSnackbar} from '../components';
+import {commonStrings} from '../strings/common';
+import {scanStrings} from '../strings/scan';
+import {useSyncStatus} from '../sync';
+import {useUnverifiedCodes} from './useUnverifiedCodes';
+
+const strings = scanStrings.card;
+
+/** Shows each kept code, and offers to verify it once the phone is online. */
 export function UnverifiedCodeCard() {
-  return null;
+  const navigation = useNavigation();
+  const confirmAction = useConfirm();
+  const showSnackbar = useSnackbar();
+  const {isOnline} = useSyncStatus();
+  const {codes, removeCode} = useUnverifiedCodes();
+
+  async function discardCode(text) {
+    if ((await confirmAction({...strings.discardDialog, isDestructive: true})) && !(await removeCode(text))) {
+      showSnackbar(commonStrings.storageFailed);
+    }
+  }
+
+  return codes.map(({text, scannedAt}) => (
+    <Banner
+      key={text}
+      tone="warning"
+      icon="qrcode-scan"
+      title={strings.title}
+      message={`${strings.scanned(scannedAt)} ${isOnline ? strings.online : strings.offline}`}
+      actions={[
+        ...(isOnline ? [{label: strings.verify, onPress: () => navigation.navigate('Scan', {code: text})}] : []),
+        {label: strings.discard, onPress: () => discardCode(text)},
+      ]}
+    />
+  ));
 }

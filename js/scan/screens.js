@@ -1,1 +1,4 @@
-export const scanScreens = [];
+import {MODAL_OPTIONS} from '../navigation/ScreenStack';
+import {ScanScreen} from './ScanScreen';
+
+export const scanScreens = [{name: 'Scan', component: ScanScreen, options: MODAL_OPTIONS}];

@@ -1,2 +1,13 @@
+import {createCourse} from '../courses/createCourse.js';
+import {listQrCodes, seedCourses} from '../courses/seedCourses.js';
+import {createCourseRepositories} from '../memory/courseRepositories.js';
+
 /** @type {import('./index.js').DevModule} */
-export const coursesDevModule = {};
+export const coursesDevModule = {
+  createMemoryRepositories: createCourseRepositories,
+  seed: seedCourses,
+  listQrCodes,
+  addRoutes(app, dependencies) {
+    app.post('/dev/courses', async context => context.json(await createCourse(dependencies, await context.req.json())));
+  },
+};

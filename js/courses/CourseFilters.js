@@ -1,0 +1,44 @@
+import {CATEGORIES} from 'cpd-rules';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Chip} from '../components';
+import {courseStrings} from '../strings/courses';
+import {CATEGORY_LABELS} from '../strings/labels';
+import {spacing} from '../theme';
+
+const OPTIONS = [
+  ...CATEGORIES.map(value => ({field: 'category', value, label: CATEGORY_LABELS[value]})),
+  ...Object.entries(courseStrings.modes).map(([value, label]) => ({field: 'mode', value, label})),
+];
+
+/** `filters` has at most one `category` and one `mode`. Pressing a selected chip clears it. */
+export function CourseFilters({filters, onChange}) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}>
+      <Chip
+        role="checkbox"
+        label={courseStrings.all}
+        isSelected={!filters.category && !filters.mode}
+        onPress={() => onChange({})}
+      />
+      {OPTIONS.map(({field, value, label}) => (
+        <Chip
+          key={value}
+          role="checkbox"
+          label={label}
+          isSelected={filters[field] === value}
+          onPress={() => onChange({...filters, [field]: filters[field] === value ? undefined : value})}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: {flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -6},
+  chips: {gap: spacing.sm, paddingHorizontal: spacing.lg},
+});

@@ -1,0 +1,111 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {Banner, Button, EmptyState, Text, useAnnouncement, useSnackbar} from '../components';
+import {commonStrings} from '../strings/common';
+import {scanStrings} from '../strings/scan';
+import {useActivity} from '../sync';
+import {spacing, useTheme} from '../theme';
+import {ConfirmationPanel} from './ConfirmationPanel';
+
+function VerifyingPanel() {
+  const {colors} = useTheme();
+  useAnnouncement(scanStrings.verifying);
+  return (
+    <View style={styles.verifying}>
+      <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+      <Text variant="section">{scanStrings.verifying}</Text>
+    </View>
+  );
+}
+
+function SavedPanel({activity, isOnPhone}) {
+  const navigation = useNavigation();
+  const strings = scanStrings.saved;
+  return (
+    <EmptyState
+      isCompact
+      icon="check-decagram"
+      tone="success"
+      title={strings.title}
+      message={strings.message(activity)}>
+      {isOnPhone ? (
+        <Button
+          label={strings.viewActivity}
+          onPress={() => navigation.replace('ActivityDetail', {activityId: activity.id})}
+        />
+      ) : (
+        <Banner tone="warning" message={strings.notOnPhone} />
+      )}
+      <Button label={strings.done} variant="text" onPress={navigation.goBack} />
+    </EmptyState>
+  );
+}
+
+/** Opens the existing entry as soon as this phone has it. */
+function AlreadyLoggedPanel({activityId, onScanAnother}) {
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const isOnPhone = useActivity(activityId) !== undefined;
+
+  useEffect(() => {
+    if (isOnPhone) {
+      showSnackbar(scanStrings.alreadyLogged.title);
+      navigation.replace('ActivityDetail', {activityId});
+    }
+  }, [isOnPhone, activityId, navigation, showSnackbar]);
+
+  return isOnPhone ? (
+    <VerifyingPanel />
+  ) : (
+    <EmptyState isCompact icon="check-all" tone="verified" {...scanStrings.alreadyLogged}>
+      <Button label={scanStrings.scanAnother} variant="tonal" onPress={onScanAnother} />
+    </EmptyState>
+  );
+}
+
+function NotRecognisedPanel({onScanAnother}) {
+  const navigation = useNavigation();
+  return (
+    <EmptyState isCompact icon="qrcode-remove" tone="error" {...scanStrings.notRecognised}>
+      <Button label={scanStrings.scanAnother} onPress={onScanAnother} />
+      <Button label={commonStrings.addManually} variant="tonal" onPress={() => navigation.replace('ActivityForm')} />
+    </EmptyState>
+  );
+}
+
+function UnverifiedPanel({errorCode, isKept, onRetry}) {
+  const navigation = useNavigation();
+  const strings = scanStrings.unverified;
+  const cause = strings.causes[errorCode] ?? strings.defaultCause;
+  return (
+    <EmptyState
+      isCompact
+      icon={errorCode === 'network_error' ? 'cloud-off-outline' : 'alert-circle-outline'}
+      tone="warning"
+      title={strings.titles[errorCode] ?? strings.defaultTitle}
+      message={`${cause} ${isKept ? strings.kept : strings.notKept}`.trim()}>
+      <Button label={scanStrings.tryAgain} onPress={onRetry} />
+      {isKept && <Button label={strings.later} variant="text" onPress={navigation.goBack} />}
+    </EmptyState>
+  );
+}
+
+const PANELS_BY_STEP = {
+  verifying: VerifyingPanel,
+  confirming: ConfirmationPanel,
+  saved: SavedPanel,
+  already_logged: AlreadyLoggedPanel,
+  not_recognised: NotRecognisedPanel,
+  unverified: UnverifiedPanel,
+};
+
+/** Shows the panel for a `step` of useScanFlow, which receives the remaining props. */
+export function ResultPanel({step, ...props}) {
+  const Panel = PANELS_BY_STEP[step];
+  return <Panel {...props} />;
+}
+
+const styles = StyleSheet.create({
+  verifying: {alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl},
+});
