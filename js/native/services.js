@@ -6,7 +6,7 @@ import {createConnectivity} from './connectivity';
 import {createCrashReporter} from './crashReporter';
 import {DatePicker} from './DatePicker';
 import {files} from './files';
-import {createKeychain} from './keychain';
+import {keychain} from './keychain';
 import {links} from './links';
 import {location} from './location';
 import {createNotifications} from './notifications';
@@ -26,7 +26,7 @@ export function createNativeServices() {
     datePicker: {DatePicker},
     files,
     httpClient: axios.create({baseURL: getApiUrl()}),
-    keychain: createKeychain(),
+    keychain,
     links,
     location,
     notifications: createNotifications(),
