@@ -2,8 +2,12 @@ import {format} from 'node:util';
 
 // A test that expects output replaces the method: jest.spyOn(console, 'error').mockImplementation(() => {}).
 const CHECKED_METHODS = ['error', 'warn'];
-// @react-navigation/stack triggers this warning on its first transition; the app does not use InteractionManager.
-const LIBRARY_WARNING = 'InteractionManager has been deprecated';
+const LIBRARY_MESSAGES = [
+  // @react-navigation/stack triggers this on its first transition; the app does not use InteractionManager.
+  'InteractionManager has been deprecated',
+  // @react-navigation/bottom-tabs sets internal state on a 32 ms timer after each tab change, which no test can await.
+  'An update to BottomTabView inside a test was not wrapped in act',
+];
 const recordedMessages = [];
 
 function recordConsoleOutput() {
@@ -13,7 +17,7 @@ function recordConsoleOutput() {
 }
 
 function assertNoConsoleOutput() {
-  const messages = recordedMessages.splice(0).filter(message => !message.includes(LIBRARY_WARNING));
+  const messages = recordedMessages.splice(0).filter(message => !LIBRARY_MESSAGES.some(text => message.includes(text)));
   if (messages.length > 0) {
     throw new Error(`Unexpected console output:\n\n${messages.join('\n\n')}`);
   }
