@@ -43,7 +43,7 @@ const environmentSchema = z.object({
       z.array(z.string().regex(CERTIFICATE_FINGERPRINT_PATTERN, 'must be SHA-256 fingerprints, separated by commas')),
     )
     .optional(),
-  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug'], 'must be error, warn, info or debug').default('info'),
+  LOG_LEVEL: z.enum(['warn', 'info', 'debug'], 'must be warn, info or debug').default('info'),
 });
 
 function listStorageProblems({STORAGE_DIRECTORY, S3_BUCKET, S3_REGION}) {

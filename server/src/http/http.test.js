@@ -11,6 +11,14 @@ function failNextHealthCheck(error) {
   return context.client.get('/health');
 }
 
+describe('a JSON response', () => {
+  it('must not be cached', async () => {
+    const {client} = await signUpTestUser(context);
+
+    expect((await client.get('/me')).headers.get('Cache-Control')).toBe('no-store');
+  });
+});
+
 describe('an error response', () => {
   it('is JSON for an unknown route', async () => {
     expect(getOutcome(await context.client.get('/unknown'))).toEqual({status: 404, error: 'not_found'});
@@ -53,6 +61,15 @@ describe('the log', () => {
     await client.get(`/unknown/${email}`);
 
     expect(logLines.join()).not.toMatch(new RegExp([email, accessToken, 'link-token', 'path-parameter'].join('|')));
+  });
+
+  it('records the id of a deleted account, which an operator deletes again after a restore', async () => {
+    const {client} = await signUpTestUser(context);
+    const {id} = (await client.get('/me')).body;
+
+    await client.delete('/me');
+
+    expect(JSON.parse(logLines.at(-2))).toMatchObject({msg: 'account deleted', userId: id});
   });
 
   it('omits the row values of a database error', async () => {

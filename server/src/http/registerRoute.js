@@ -24,6 +24,9 @@ import {rejectUnstorableText} from './validation.js';
  * @property {(input: {user, sessionId, params, query, body, context}) => Promise<unknown>} handler
  */
 
+// A phone's HTTP cache would keep tokens and records on disk after sign-out.
+const JSON_HEADERS = {'Cache-Control': 'no-store'};
+
 export const limitBody = bodyLimit({
   maxSize: LIMITS.jsonBodyBytes,
   onError() {
@@ -90,6 +93,6 @@ export function registerRoute(app, route, authenticate) {
     if (route.responseMediaTypes) {
       return result;
     }
-    return projectResponse ? context.json(projectResponse(result), status) : context.body(null, status);
+    return projectResponse ? context.json(projectResponse(result), status, JSON_HEADERS) : context.body(null, status);
   });
 }

@@ -19,10 +19,16 @@ async function eraseUser(transaction, userDataModules, user) {
   await repositories.users.deleteUser(user.id);
 }
 
-export function deleteAccount(dependencies, userDataModules, caller) {
-  return runSessionTransaction(dependencies, caller, (transaction, user) =>
+/** Restoring a backup brings deleted accounts back. The operator finds them by this entry. */
+function logDeletion({logger}, userId) {
+  logger.warn({userId}, 'account deleted');
+}
+
+export async function deleteAccount(dependencies, userDataModules, caller) {
+  await runSessionTransaction(dependencies, caller, (transaction, user) =>
     eraseUser(transaction, userDataModules, user),
   );
+  logDeletion(dependencies, caller.user.id);
 }
 
 /** Emails a deletion link when `email` has an account. The caller's response must not depend on which it was. */
@@ -47,4 +53,5 @@ export async function deleteAccountByLink(dependencies, userDataModules, token) 
     await findDeletionLink(transaction, token);
     await eraseUser(transaction, userDataModules, user);
   });
+  logDeletion(dependencies, userId);
 }
