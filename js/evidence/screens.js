@@ -1,1 +1,3 @@
-export const evidenceScreens = [];
+import {EvidenceViewerScreen} from './EvidenceViewerScreen';
+
+export const evidenceScreens = [{name: 'EvidenceViewer', component: EvidenceViewerScreen}];

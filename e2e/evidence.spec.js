@@ -1,0 +1,86 @@
+const {expect, expectAccessible, test} = require('./fixtures');
+const {attachFiles, openActivity, pressButton} = require('./support/activityScreens');
+const {buildCertificatePdf, buildProgramPhoto} = require('./support/evidenceFiles');
+
+const MEGABYTE = 1024 * 1024;
+const TITLE = 'Rotary endodontics';
+
+async function openAppAtActivity({page, phone, api}, files = []) {
+  const user = await api.createUser({activities: [{title: TITLE, files}]});
+  await phone.openApp({user});
+  await openActivity(page, TITLE);
+  return user;
+}
+
+async function listServerEvidence(api, user) {
+  const {items} = await api.request('GET', '/activities', {user});
+  return items.flatMap(activity => activity.evidence);
+}
+
+test('a 2 MB PDF attached offline shows pending, then uploaded after reconnecting', async ({page, phone, api}) => {
+  const user = await openAppAtActivity({page, phone, api});
+  const file = await buildCertificatePdf({paddingBytes: 2 * MEGABYTE});
+  await phone.goOffline();
+
+  await attachFiles({page, phone}, [file]);
+  await expect(page.getByRole('button', {name: 'Certificate.pdf, Pending'})).toBeVisible();
+  await phone.goOnline();
+
+  await expect(page.getByRole('button', {name: 'Certificate.pdf, Uploaded'})).toBeVisible();
+  expect(await listServerEvidence(api, user)).toMatchObject([{fileName: file.name, sizeBytes: file.buffer.length}]);
+});
+
+test('a 12 MB file is rejected with the size limit message', async ({page, phone, api}) => {
+  await openAppAtActivity({page, phone, api});
+
+  await attachFiles({page, phone}, [
+    {name: 'Handbook.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(12 * MEGABYTE)},
+  ]);
+
+  await expect(page.getByRole('alert')).toContainText('“Handbook.pdf” is 12 MB. The limit is 10 MB for each file.');
+  await expect(page.getByText('0 of 10')).toBeVisible();
+});
+
+test('a truncated PDF that the server refuses shows the cause', async ({page, phone, api}) => {
+  await openAppAtActivity({page, phone, api});
+  const file = await buildCertificatePdf();
+
+  await attachFiles({page, phone}, [{...file, buffer: file.buffer.subarray(0, 300)}]);
+
+  await expect(page.getByRole('alert')).toContainText('“Certificate.pdf” is damaged or incomplete.');
+});
+
+test('evidence from another phone opens, and then opens and shares offline', async ({page, phone, api}) => {
+  const photo = await buildProgramPhoto(page);
+  const originalDownload = page.waitForResponse(
+    response => /\/evidence\/[^/]+$/.test(response.url()) && response.headers()['content-type'] === 'image/jpeg',
+  );
+  await openAppAtActivity({page, phone, api}, [await buildCertificatePdf({pageCount: 2}), photo]);
+
+  async function viewBothFiles() {
+    await pressButton(page, 'Certificate.pdf, Uploaded');
+    await expect(page.getByText('Page 1 of 2')).toBeVisible();
+    await pressButton(page, 'Next file');
+    await expect(page.getByTestId('full-image').locator('img')).toHaveJSProperty('naturalWidth', 900);
+  }
+
+  await viewBothFiles();
+  await (await originalDownload).finished();
+  await expectAccessible(page);
+  await phone.goOffline();
+  await phone.restartApp();
+  await openActivity(page, TITLE);
+  await viewBothFiles();
+
+  const sharedFile = await phone.getSharedFile(() => pressButton(page, 'Share file'));
+  expect(sharedFile).toEqual({name: 'Program.jpg', buffer: photo.buffer});
+});
+
+test('a double tap zooms into a photo', async ({page, phone, api}) => {
+  await openAppAtActivity({page, phone, api}, [await buildProgramPhoto(page)]);
+  await pressButton(page, 'Program.jpg, Uploaded');
+
+  await page.getByRole('img', {name: 'Program.jpg'}).dblclick();
+
+  await expect(page.getByTestId('zoomed-image')).toHaveCSS('transform', /^matrix\(2\.5,/);
+});

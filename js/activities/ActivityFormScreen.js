@@ -1,0 +1,35 @@
+import {useState} from 'react';
+import {ActivityForm} from './ActivityForm';
+import {MissingActivityScreen} from './MissingActivityScreen';
+import {useRetainedActivity} from './useRetainedActivity';
+
+function ActivityEditor({activityId}) {
+  const {activity, isRemoved} = useRetainedActivity(activityId);
+  return activity ? (
+    <ActivityForm activity={activity} isDeleted={isRemoved || activity.syncState === 'deleted_elsewhere'} />
+  ) : (
+    <MissingActivityScreen />
+  );
+}
+
+/** "Save and add another" mounts a new form, which starts from the previous activity's date and provider. */
+function ActivityCreator({initialValues}) {
+  const [previousActivity, setPreviousActivity] = useState(null);
+  const keptValues = previousActivity && {
+    providerName: previousActivity.providerName,
+    endDate: previousActivity.endDate,
+  };
+  return (
+    <ActivityForm
+      key={previousActivity?.id}
+      initialValues={keptValues ?? initialValues}
+      previousActivity={previousActivity}
+      onAddAnother={setPreviousActivity}
+    />
+  );
+}
+
+/** Edits the activity `activityId`, or adds one that starts from `initialValues` (any activity fields, or `courseId`). */
+export function ActivityFormScreen({route: {params: {activityId, initialValues = {}} = {}}}) {
+  return activityId ? <ActivityEditor activityId={activityId} /> : <ActivityCreator initialValues={initialValues} />;
+}

@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import {Button, EmptyState, SkeletonList} from '../components';
+import {activityStrings} from '../strings/activities';
+import {commonStrings} from '../strings/common';
+import {formatCycleYears} from '../strings/format';
+import {CATEGORY_LABELS} from '../strings/labels';
+import {useActivities, useLogbook, useSyncStatus} from '../sync';
+import {ALL_CYCLES} from './useActivityFilters';
+
+function FirstSyncState() {
+  const {isSyncing} = useSyncStatus();
+  const {sync} = useLogbook();
+  const {title, message} = activityStrings.firstSync;
+  return isSyncing ? (
+    <SkeletonList rowCount={6} />
+  ) : (
+    <EmptyState icon="cloud-off-outline" tone="warning" title={title} message={message}>
+      <Button label={commonStrings.retry} variant="tonal" onPress={sync} />
+    </EmptyState>
+  );
+}
+
+function EmptyLogbookState() {
+  const navigation = useNavigation();
+  return (
+    <EmptyState icon="notebook-plus-outline" {...activityStrings.empty}>
+      <Button label={activityStrings.add} icon="plus" onPress={() => navigation.navigate('ActivityForm')} />
+      <Button
+        label={activityStrings.scan}
+        icon="qrcode-scan"
+        variant="tonal"
+        onPress={() => navigation.navigate('Scan')}
+      />
+    </EmptyState>
+  );
+}
+
+function NoMatchesState({list: {filters, searchText, updateFilters, clearFilters, countMatchesInAllCycles}}) {
+  const {emptyCycle, noResults, filters: filterStrings} = activityStrings;
+  const {cycle, category, evidence, selection} = filters;
+  const showAllCycles = () => updateFilters({cycleDate: ALL_CYCLES});
+
+  if (!searchText.trim() && !category && !evidence && !selection) {
+    return (
+      <EmptyState icon="calendar-blank-outline" title={emptyCycle.title(cycle)} message={emptyCycle.message}>
+        <Button label={emptyCycle.action} variant="tonal" onPress={showAllCycles} />
+      </EmptyState>
+    );
+  }
+  const filterLabels = [
+    cycle && formatCycleYears(cycle),
+    CATEGORY_LABELS[category],
+    filterStrings.evidenceLabels[evidence],
+    selection && (selection.label ?? filterStrings.selection),
+  ].filter(Boolean);
+  const otherMatchCount = countMatchesInAllCycles();
+  return (
+    <EmptyState icon="magnify" title={noResults.title} message={noResults.message(searchText.trim(), filterLabels)}>
+      {otherMatchCount > 0 && <Button label={noResults.otherCycles(otherMatchCount)} onPress={showAllCycles} />}
+      <Button label={noResults.clear} variant="tonal" onPress={clearFilters} />
+    </EmptyState>
+  );
+}
+
+/** Says why the list has no rows. `list` is the result of `useActivityFilters`. */
+export function ActivityListEmptyState({list}) {
+  const {hasPulled} = useSyncStatus();
+  if (useActivities().length > 0) {
+    return <NoMatchesState list={list} />;
+  }
+  return hasPulled ? <EmptyLogbookState /> : <FirstSyncState />;
+}

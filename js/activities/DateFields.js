@@ -1,0 +1,68 @@
+import {EARLIEST_ACTIVITY_DATE} from 'cpd-rules';
+import {useFormState, useWatch} from 'react-hook-form';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {DateField, FieldError, Text} from '../components';
+import {activityFormStrings} from '../strings/activityForm';
+import {spacing} from '../theme';
+import {useEarlierCycleLookup} from './useEarlierCycleLookup';
+
+/** The width that "30 Nov 2028" and the icon need at the default text size. */
+const MIN_FIELD_WIDTH = 150;
+
+/** The start and end dates: side by side where they fit, with one error or hint below them. */
+export function DateFields({form: {control, getValues, setValue, trigger}, latestDate, isReadOnly}) {
+  const {fontScale} = useWindowDimensions();
+  const {errors} = useFormState({control, name: ['startDate', 'endDate']});
+  const findEarlierCycle = useEarlierCycleLookup();
+  const earlierCycle = findEarlierCycle(useWatch({control, name: 'endDate'}));
+  const error = errors.startDate ?? errors.endDate;
+
+  // The maximum hours depend on the dates.
+  const validateDependentFields = () => trigger(['startDate', 'endDate', ...(getValues('hours') ? ['hours'] : [])]);
+
+  const handleStartDateChange = (date, previousDate) => {
+    if (getValues('endDate') === previousDate) {
+      setValue('endDate', date, {shouldDirty: true});
+    }
+    validateDependentFields();
+  };
+
+  const sharedProps = {
+    control,
+    isReadOnly,
+    isErrorHidden: true,
+    minimumDate: EARLIEST_ACTIVITY_DATE,
+    maximumDate: latestDate,
+    style: [styles.field, {flexBasis: MIN_FIELD_WIDTH * fontScale}],
+  };
+  return (
+    <View style={styles.group}>
+      <View style={styles.row}>
+        <DateField
+          name="startDate"
+          label={activityFormStrings.startDate}
+          onChange={handleStartDateChange}
+          {...sharedProps}
+        />
+        <DateField
+          name="endDate"
+          label={activityFormStrings.endDate}
+          onChange={validateDependentFields}
+          {...sharedProps}
+        />
+      </View>
+      {error && <FieldError message={error.message} />}
+      {!error && earlierCycle && (
+        <Text variant="caption" tone="warning">
+          {activityFormStrings.earlierCycleHint(earlierCycle)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {gap: 6},
+  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.lg},
+  field: {flexGrow: 1, flexShrink: 1},
+});

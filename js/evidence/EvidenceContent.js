@@ -1,0 +1,102 @@
+import {useCallback, useEffect, useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Badge, Button, EmptyState, Skeleton} from '../components';
+import {useServices} from '../services/ServicesContext';
+import {commonStrings, getRequestErrorMessage} from '../strings/common';
+import {evidenceStrings} from '../strings/evidence';
+import {getLogbookErrorMessage} from '../strings/syncProblems';
+import {LogbookError, useLogbook} from '../sync';
+import {radii, spacing} from '../theme';
+import {HEIC_MIME_TYPE, PDF_MIME_TYPE} from './fileTypes';
+import {useDisplayFile} from './useDisplayFile';
+import {ZoomableImage} from './ZoomableImage';
+
+const {viewer: viewerStrings} = evidenceStrings;
+
+/** An `EmptyState` for the viewer, whose screen does not scroll by itself. */
+export function ViewerMessage(props) {
+  return (
+    <ScrollView contentContainerStyle={styles.message}>
+      <EmptyState tone="warning" {...props} />
+    </ScrollView>
+  );
+}
+
+function DownloadError({error, onRetry}) {
+  const {offlineTitle, offlineMessage, failedTitle} = viewerStrings;
+  const failureMessage = error instanceof LogbookError ? getLogbookErrorMessage(error) : getRequestErrorMessage(error);
+  const content =
+    error.code === 'network_error'
+      ? {icon: 'cloud-off-outline', title: offlineTitle, message: offlineMessage}
+      : {icon: 'alert-circle-outline', tone: 'error', title: failedTitle, message: failureMessage};
+  return (
+    <ViewerMessage {...content}>
+      <Button label={commonStrings.retry} variant="tonal" onPress={onRetry} />
+    </ViewerMessage>
+  );
+}
+
+function PdfPages({path, onError}) {
+  const {PdfView} = useServices().pdfViewer;
+  const [pageCount, setPageCount] = useState(0);
+  const [pageNumber, setPageNumber] = useState(1);
+  return (
+    <>
+      <PdfView
+        path={path}
+        onLoad={document => setPageCount(document.pageCount)}
+        onPageChange={setPageNumber}
+        onError={onError}
+        style={styles.filling}
+      />
+      {pageCount > 1 && (
+        <View style={styles.pageIndicator}>
+          <Badge label={viewerStrings.page(pageNumber, pageCount)} />
+        </View>
+      )}
+    </>
+  );
+}
+
+/** Shows one evidence file, or the reason why it cannot be shown. It must be keyed by the evidence's id. */
+export function EvidenceContent({evidence}) {
+  const {getEvidencePath} = useLogbook();
+  const {data, error, isFetching, refetch} = useDisplayFile(evidence);
+  const [unreadablePath, setUnreadablePath] = useState(null);
+  const path = data?.path;
+  const handleError = useCallback(() => setUnreadablePath(path), [path]);
+
+  // An image first shows as the server's preview. Its original follows, for zooming and for sharing offline;
+  // if that download fails, the preview stays and sharing tries again.
+  useEffect(() => {
+    getEvidencePath(evidence.id).catch(() => {});
+  }, [evidence.id, getEvidencePath]);
+
+  if (error && !isFetching) {
+    return <DownloadError error={error} onRetry={refetch} />;
+  }
+  if (!data) {
+    return (
+      <View accessible role="progressbar" aria-label={commonStrings.loading} style={styles.loading}>
+        <Skeleton height="80%" radius={radii.field} />
+      </View>
+    );
+  }
+  if (path === unreadablePath) {
+    const isAwaitingPreview = evidence.mimeType === HEIC_MIME_TYPE && evidence.uploadState === 'pending';
+    const message = isAwaitingPreview ? viewerStrings.awaitingPreviewMessage : viewerStrings.unreadableMessage;
+    return <ViewerMessage icon="file-alert-outline" title={viewerStrings.unreadableTitle} message={message} />;
+  }
+  return evidence.mimeType === PDF_MIME_TYPE ? (
+    <PdfPages path={path} onError={handleError} />
+  ) : (
+    <ZoomableImage uri={data.uri} label={evidence.fileName} onError={handleError} />
+  );
+}
+
+const styles = StyleSheet.create({
+  filling: {flex: 1},
+  message: {flexGrow: 1, paddingHorizontal: spacing.lg},
+  loading: {flex: 1, padding: spacing.lg},
+  pageIndicator: {position: 'absolute', top: spacing.md, right: spacing.lg, pointerEvents: 'none'},
+});
