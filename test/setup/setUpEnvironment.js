@@ -1,3 +1,4 @@
+import {act} from 'react';
 import {Platform} from 'react-native';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -7,3 +8,17 @@ global.self = global;
 
 // Animated then jumps to each end value, so no timer updates a component between a test's steps.
 Platform.constants.isDisableAnimations = true;
+
+// The stack navigator starts a transition on a later frame, which would update it outside act(). Testing Library
+// turns IS_REACT_ACT_ENVIRONMENT off while it waits, and act() must not be called then.
+const scheduleFrame = global.requestAnimationFrame;
+global.requestAnimationFrame = callback =>
+  scheduleFrame(time => {
+    if (global.IS_REACT_ACT_ENVIRONMENT) {
+      act(() => {
+        callback(time);
+      });
+    } else {
+      callback(time);
+    }
+  });
