@@ -94,7 +94,14 @@ function checkAutolinking() {
 
 function checkCodegen(platform) {
   const codegenDirectory = path.join(OUTPUT_DIRECTORY, `${platform}-codegen`);
-  runReactNativeCli(['codegen', `--platform=${platform}`, `--outputPath=${codegenDirectory}`]);
+  // `react-native codegen` does the same, but cannot keep the core components' output out of node_modules.
+  runCommand(process.execPath, [
+    getPackagePath('react-native', 'scripts', 'generate-codegen-artifacts.js'),
+    `--path=${PROJECT_DIRECTORY}`,
+    `--targetPlatform=${platform}`,
+    `--outputPath=${codegenDirectory}`,
+    '--forceOutputPath',
+  ]);
   const fileCount = fs
     .readdirSync(codegenDirectory, {recursive: true, withFileTypes: true})
     .filter(entry => entry.isFile()).length;
