@@ -14,10 +14,19 @@ const evidenceSelection = sql`(
   where evidence.user_id = activities.user_id and evidence.activity_id = activities.id
 )`.as('evidence');
 
+// One raw fragment, because Kysely would otherwise parse and compile each of these columns for every query.
+const activitySelection = sql`
+  id, user_id as "userId", cycle_id as "cycleId", title, provider_name as "providerName", provider_id as "providerId",
+  course_id as "courseId", type, category, start_date as "startDate", end_date as "endDate", hours,
+  learning_outcome as "learningOutcome", notes, source, verified, scan_code_id as "scanCodeId", scan_lat as "scanLat",
+  scan_lng as "scanLng", sync_version as "syncVersion", created_at as "createdAt", updated_at as "updatedAt",
+  ${evidenceSelection}`;
+
 /** Every activity that this repository returns includes its `evidence`. */
 export function createActivityRepository(db) {
+  // CamelCasePlugin copies every row to rename its keys, which dominates a long list. These queries alias instead.
   const selectActivities = userId =>
-    db.selectFrom('activities').selectAll().select(evidenceSelection).where('userId', '=', userId);
+    db.withoutPlugins().selectFrom('activities').select(activitySelection).where('user_id', '=', userId);
 
   return {
     findActivity(userId, activityId) {
@@ -28,7 +37,7 @@ export function createActivityRepository(db) {
     listActivities(userId, {cursor, limit}) {
       return selectActivities(userId)
         .$if(cursor !== undefined, query => query.where(sql`(end_date, id) < (${cursor.endDate}, ${cursor.id})`))
-        .orderBy('endDate', 'desc')
+        .orderBy('end_date', 'desc')
         .orderBy('id', 'desc')
         .limit(limit)
         .execute();
@@ -38,15 +47,15 @@ export function createActivityRepository(db) {
     listActivitiesForCourse(userId, {courseId, startDate, endDate}) {
       return selectActivities(userId)
         .where(sql`(course_id = ${courseId} or (start_date <= ${endDate} and end_date >= ${startDate}))`)
-        .orderBy('createdAt')
+        .orderBy('created_at')
         .execute();
     },
 
     /** In version order. */
     listChangedActivities(userId, {afterVersion, limit}) {
       return selectActivities(userId)
-        .where('syncVersion', '>', afterVersion)
-        .orderBy('syncVersion')
+        .where('sync_version', '>', afterVersion)
+        .orderBy('sync_version')
         .limit(limit)
         .execute();
     },
@@ -64,8 +73,7 @@ export function createActivityRepository(db) {
       return db
         .insertInto('activities')
         .values(activity)
-        .returningAll()
-        .returning(evidenceSelection)
+        .returning(activitySelection)
         .executeTakeFirstOrThrow();
     },
 
@@ -75,8 +83,7 @@ export function createActivityRepository(db) {
         .set(changes)
         .where('userId', '=', userId)
         .where('id', '=', activityId)
-        .returningAll()
-        .returning(evidenceSelection)
+        .returning(activitySelection)
         .executeTakeFirstOrThrow();
     },
 
