@@ -1,9 +1,18 @@
 import {calculateRequiredHours} from 'cpd-rules';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {Banner, Button, DateField, EmptyState, Header, Screen, useSnackbar} from '../components';
+import {
+  Banner,
+  Button,
+  DateField,
+  EmptyState,
+  FormScreen,
+  Header,
+  Screen,
+  Text,
+  useSaveErrorHandler,
+} from '../components';
 import {useToday} from '../services/useToday';
-import {commonStrings} from '../strings/common';
 import {reportStrings} from '../strings/reports';
 import {useLocalValue, useLogbook, useUser} from '../sync';
 
@@ -23,8 +32,11 @@ function FirstRegistrationDateForm({title, cycle, onBack, onSave}) {
     />
   );
   return (
-    <Screen header={<Header title={title} onBack={onBack} />} footer={saveButton} background="surface">
-      <EmptyState isCompact icon="calendar-account-outline" title={strings.dateTitle} message={strings.dateMessage} />
+    <FormScreen header={<Header title={title} onBack={onBack} />} footer={saveButton}>
+      <Text role="heading" variant="headline">
+        {strings.dateTitle}
+      </Text>
+      <Text color="textSecondary">{strings.dateMessage}</Text>
       <DateField
         control={control}
         name="firstRegistrationDate"
@@ -35,7 +47,7 @@ function FirstRegistrationDateForm({title, cycle, onBack, onSave}) {
       {firstRegistrationDate ? (
         <Banner message={strings.estimate(cycle, calculateRequiredHours(cycle, {...user, firstRegistrationDate}))} />
       ) : null}
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -47,10 +59,9 @@ export function FirstRegistrationGate({title, cycle, children}) {
   const user = useUser();
   const today = useToday();
   const {updateProfile} = useLogbook();
-  const showSnackbar = useSnackbar();
+  const handleSaveError = useSaveErrorHandler();
   const [registeredSinceDate, setRegisteredSinceDate] = useLocalValue('registeredSinceDate', null);
   const [isEnteringDate, setIsEnteringDate] = useState(false);
-  const showSaveError = () => showSnackbar(commonStrings.storageFailed);
 
   const isConfirmed = registeredSinceDate !== null && registeredSinceDate <= cycle.startDate;
   if (today <= cycle.endDate || user.firstRegistrationDate || isConfirmed) {
@@ -62,14 +73,14 @@ export function FirstRegistrationGate({title, cycle, children}) {
         title={title}
         cycle={cycle}
         onBack={() => setIsEnteringDate(false)}
-        onSave={changes => updateProfile(changes).catch(showSaveError)}
+        onSave={changes => updateProfile(changes).catch(handleSaveError)}
       />
     );
   }
   return (
     <Screen header={<Header title={title} />} background="surface">
       <EmptyState icon="card-account-details-outline" title={strings.title(cycle)} message={strings.message(cycle)}>
-        <Button label={strings.yes} onPress={() => setRegisteredSinceDate(cycle.startDate).catch(showSaveError)} />
+        <Button label={strings.yes} onPress={() => setRegisteredSinceDate(cycle.startDate).catch(handleSaveError)} />
         <Button label={strings.no} variant="tonal" onPress={() => setIsEnteringDate(true)} />
       </EmptyState>
     </Screen>

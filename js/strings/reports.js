@@ -56,7 +56,7 @@ const findings = {
   evidence_complete: () => ({title: 'Every activity has evidence', subtitle: 'Ready to send with your summary'}),
   no_provider: finding => ({
     title: `${countActivities(finding)} ${selectByCount(finding, 'has', 'have')} no provider`,
-    subtitle: 'Name who ran it, or enter “Self-directed”',
+    subtitle: 'Name who ran or published it',
     filterLabel: 'No provider',
   }),
   duplicates: finding => ({
@@ -90,7 +90,7 @@ const findings = {
   }),
   registration_lapsed: (finding, {user}) => ({
     title: 'Registration expiry has passed',
-    subtitle: `It was ${formatDate(user.registrationExpiry)}. Update it if you’ve renewed`,
+    subtitle: `Renewed since ${formatDate(user.registrationExpiry)}? Update it`,
   }),
   registration_rejected: () => ({title: 'Your details couldn’t be backed up', subtitle: 'Check them and save again'}),
   registration_complete: (finding, {user}) => ({title: 'Registration details complete', subtitle: user.registrationNo}),
@@ -113,7 +113,7 @@ export const reportStrings = {
   createCv: 'Create CV',
   cvDescription: count =>
     count === 0
-      ? 'Your qualifications and CPD, ready to send'
+      ? 'From your qualifications and CPD'
       : `From ${formatCount(count, 'verified or evidenced activity', 'verified or evidenced activities')}`,
 
   registrationQuestion: {
@@ -134,7 +134,6 @@ export const reportStrings = {
 
   summaryPreview: {
     title: cycle => `CPD summary ${formatCycleYears(cycle)}`,
-    syncing: 'Checking for changes from other phones…',
     notPulledTitle: 'Your logbook is still downloading',
     notPulledMessage:
       'A summary made now could be missing activities. Connect once so this phone has them all. After that, exports work offline.',

@@ -7,8 +7,11 @@ import {useTemporaryPdf} from './useTemporaryPdf';
 
 const strings = reportStrings.preview;
 
-/** The screen for a PDF made on the phone: generating, failed, then the preview. See `useTemporaryPdf` for `createFile`. */
-export function GeneratedPdfPreview({title, createFile, notices}) {
+/**
+ * The screen for a PDF made on the phone: generating, failed, then the preview.
+ * See `useTemporaryPdf` for `createFile`. `getNotices(file)` returns the banners for its result.
+ */
+export function GeneratedPdfPreview({title, createFile, getNotices}) {
   const {status, file, retry} = useTemporaryPdf(createFile);
 
   if (status === 'generating') {
@@ -23,5 +26,5 @@ export function GeneratedPdfPreview({title, createFile, notices}) {
       </Screen>
     );
   }
-  return <PdfPreview title={title} paths={[file.path]} notices={notices} />;
+  return <PdfPreview title={title} paths={[file.path]} notices={getNotices?.(file)} />;
 }

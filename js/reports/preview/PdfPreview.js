@@ -10,10 +10,11 @@ const strings = reportStrings.preview;
 
 function PartSelector({paths, selectedIndex, onSelect}) {
   return (
-    <ScrollView horizontal style={styles.unstretched} contentContainerStyle={styles.parts}>
+    <ScrollView horizontal role="radiogroup" style={styles.unstretched} contentContainerStyle={styles.parts}>
       {paths.map((path, index) => (
         <Chip
           key={path}
+          role="radio"
           label={strings.part(index + 1)}
           isSelected={index === selectedIndex}
           onPress={() => onSelect(index)}

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import uuid from 'react-native-uuid';
 import {useServices} from '../../services/ServicesContext';
 
@@ -10,7 +10,8 @@ export function createExportDirectoryPath() {
 }
 
 /**
- * Runs `createFile(services, outputDirectory)`, which must be memoised, and removes that directory on unmount.
+ * Runs `createFile(services, outputDirectory)` on mount and on `retry`, and removes that directory on unmount.
+ * A later render does not run it again, so the file cannot change while it is read or shared.
  * @returns {{status: 'generating' | 'failed' | 'ready', file?: {path: string}, retry: () => void}}
  */
 export function useTemporaryPdf(createFile) {
@@ -18,11 +19,13 @@ export function useTemporaryPdf(createFile) {
   const [attemptNumber, setAttemptNumber] = useState(1);
   const [state, setState] = useState(GENERATING);
 
+  const createCurrentFile = useEffectEvent(outputDirectory => createFile(services, outputDirectory));
+
   useEffect(() => {
     const outputDirectory = createExportDirectoryPath();
     let isCurrent = true;
     setState(GENERATING);
-    const generation = createFile(services, outputDirectory).then(
+    const generation = createCurrentFile(outputDirectory).then(
       file => isCurrent && setState({status: 'ready', file}),
       error => {
         // error.message may quote the file name, which contains the registration number.
@@ -35,7 +38,7 @@ export function useTemporaryPdf(createFile) {
       // A conversion cannot be cancelled, and would recreate a directory removed before it ends.
       generation.then(() => services.files.remove(outputDirectory)).catch(services.crashReporter.recordError);
     };
-  }, [createFile, services, attemptNumber]);
+  }, [services, attemptNumber]);
 
   return {...state, retry: () => setAttemptNumber(attemptNumber + 1)};
 }

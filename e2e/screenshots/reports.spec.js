@@ -1,0 +1,87 @@
+const {buildPdfFile, expect, expectAccessible, getDate, test} = require('./fixtures');
+
+async function openReports({page, phone, api}, userOptions) {
+  await phone.openApp({user: await api.createUser(userOptions)});
+  await page.getByRole('tab', {name: 'Reports'}).click();
+  await expect(page.getByText('Audit check')).toBeVisible();
+  await expect(page.getByText(/figures may be incomplete/)).toBeHidden();
+}
+
+const clickButton = (page, name) => page.getByRole('button', {name}).click();
+
+test('reports and the summary preview', async ({page, phone, api, capture}) => {
+  const files = [await buildPdfFile()];
+  await openReports(
+    {page, phone, api},
+    {
+      activities: [
+        {title: 'Rotary endodontics hands-on', hours: 6.5, files},
+        {title: 'Leading a practice team', hours: 2.5, category: 'non_clinical', files},
+        {title: 'Medical emergencies in the dental chair', hours: 3},
+        {title: 'Infection prevention update', type: 'webinar'},
+      ],
+    },
+  );
+  await capture('reports');
+  await expectAccessible(page);
+
+  let releasePrinter;
+  const printerReleased = new Promise(resolve => (releasePrinter = resolve));
+  await page.route('**/print-pdf', route => printerReleased.then(() => route.fulfill({body: 'not a PDF'})), {times: 1});
+  await clickButton(page, 'Export PDF');
+  await expect(page.getByText('Preparing your PDF…')).toBeVisible();
+  await capture('generating');
+  releasePrinter();
+  await expect(page.getByText('Couldn’t create the PDF')).toBeVisible();
+  await capture('failed');
+  await clickButton(page, 'Retry');
+  await expect(page.getByText('Page 1 of 1')).toBeVisible();
+  await capture('preview');
+
+  await clickButton(page, 'Back');
+  await phone.goOffline();
+  await clickButton(page, 'Export PDF');
+  await expect(page.getByText('Page 1 of 1')).toBeVisible();
+  await capture('preview-offline');
+});
+
+test('an audit check with problems', async ({page, phone, api, capture}) => {
+  await openReports(
+    {page, phone, api},
+    {
+      profile: {firstRegistrationDate: getDate(), registrationExpiry: getDate(-1)},
+      activities: [
+        {title: 'Practice management', category: 'non_clinical', hours: 20, providerName: ''},
+        {title: 'CPR refresher', endDate: getDate(-1)},
+        {title: 'CPR refresher', endDate: getDate(-1)},
+      ],
+    },
+  );
+  await capture('audit-problems', {scrollTo: page.getByText('Create CV')});
+});
+
+test('the question before exporting an earlier cycle', async ({page, phone, api, capture}) => {
+  await openReports({page, phone, api});
+  await capture('empty');
+  await clickButton(page, /^Cycle: /);
+  await capture('cycles');
+  await page.getByRole('radio', {name: /2022–2025/}).click();
+  await clickButton(page, 'Export PDF');
+  await expect(page.getByText('Were you registered for all of 2022–2025?')).toBeVisible();
+  await capture('question');
+  await clickButton(page, 'No, I first registered later');
+  await clickButton(page, /First registration date/);
+  await phone.pickDate('2024-06-15');
+  await capture('question-date');
+  await expectAccessible(page);
+});
+
+test('a phone before its first pull', async ({page, phone, api, capture}) => {
+  await page.route('**/api/sync*', route => route.abort());
+  await phone.openApp({user: await api.createUser(), isSynced: false});
+  await page.getByRole('tab', {name: 'Reports'}).click();
+  await capture('not-pulled');
+  await clickButton(page, 'Export PDF');
+  await expect(page.getByText('Your logbook is still downloading')).toBeVisible();
+  await capture('preview-not-pulled');
+});

@@ -1,0 +1,90 @@
+import {act, screen} from '@testing-library/react-native';
+import {buildUser} from '../../test/builders';
+import {flushPromises, renderApp} from '../../test/renderApp';
+import {findShareButton, getPrintedHtml, openReports, press} from '../../test/reportScreens';
+
+beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-11T09:00:00+11:00'), advanceTimers: true}));
+afterEach(() => jest.useRealTimers());
+
+const QUESTION = 'Were you registered for all of 2022–2025?';
+
+async function exportEarlierCycle(name = /2022–2025/) {
+  await press('button', /^Cycle: /);
+  await press('radio', name);
+  await press('button', 'Export PDF');
+}
+
+test('prints no earlier cycle before the question is answered', async () => {
+  const {services} = await openReports();
+
+  await exportEarlierCycle();
+
+  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  expect(services.pdfGenerator.getCalls()).toEqual([]);
+});
+
+test('remembers "yes" across a restart', async () => {
+  const {services, restartApp} = await openReports({isOnline: false});
+  await exportEarlierCycle();
+  await press('button', 'Yes, the whole cycle');
+  await findShareButton();
+  expect(getPrintedHtml(services)).toContain('60 hours were outstanding');
+
+  await restartApp();
+  await press('tab', 'Reports');
+  await exportEarlierCycle();
+
+  expect(await findShareButton()).toBeOnTheScreen();
+});
+
+test('asks again for a cycle before the confirmed one', async () => {
+  await openReports({localValues: {registeredSinceDate: '2022-12-01'}});
+
+  await exportEarlierCycle(/2019–2022/);
+
+  expect(screen.getByText('Were you registered for all of 2019–2022?')).toBeOnTheScreen();
+});
+
+test('pro-rates from a later first registration, also offline', async () => {
+  const {services, api, setOnline} = await openReports({isOnline: false});
+  await exportEarlierCycle();
+  await press('button', 'No, I first registered later');
+  await press('button', /First registration date/);
+  act(() => services.datePicker.confirmDate('2024-06-15'));
+  await flushPromises();
+  expect(screen.getByText('That’s an estimated 30 hours for 2022–2025.')).toBeOnTheScreen();
+
+  await press('button', 'Save and continue');
+  await findShareButton();
+  await setOnline(true);
+
+  expect(getPrintedHtml(services)).toContain('rounded up, is 30 hours');
+  expect(api.getRequests('PUT /me')).toMatchObject([{body: {firstRegistrationDate: '2024-06-15'}}]);
+});
+
+test('stays on the question when the answer cannot be saved', async () => {
+  const {services} = await openReports();
+  await exportEarlierCycle();
+  services.storage.setFull(true);
+
+  await press('button', 'Yes, the whole cycle');
+
+  expect(screen.getByText(/Your phone couldn’t save this/)).toBeOnTheScreen();
+  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+});
+
+test('needs no question when the first registration date is known', async () => {
+  await openReports({user: buildUser({firstRegistrationDate: '2024-06-15'})});
+
+  await exportEarlierCycle();
+
+  expect(await findShareButton()).toBeOnTheScreen();
+});
+
+test('also asks when the dashboard opens the preview', async () => {
+  await renderApp({user: buildUser({createdAt: '2024-01-01T00:00:00.000Z'})});
+
+  await press('button', 'View its summary');
+
+  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+});
