@@ -1,4 +1,4 @@
-import {notifyManager} from '@tanstack/react-query';
+import {notifyManager, timeoutManager} from '@tanstack/react-query';
 import {act, render, screen} from '@testing-library/react-native';
 import {setImmediate} from 'node:timers/promises';
 import {App} from '../js/App';
@@ -7,6 +7,14 @@ import {createTestServices} from './createTestServices';
 // Sync continues between a test's steps, and its updates reach React through react-query.
 notifyManager.setScheduler(callback => Promise.resolve().then(callback));
 notifyManager.setNotifyFunction(callback => act(callback));
+
+// react-query keeps an unused query for five minutes, on a timer that must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
 
 /** Lets all work finish that waits for no timer, which includes every request that the fake API answers at once. */
 export function flushPromises() {
