@@ -1,3 +1,4 @@
+import {promisify} from 'node:util';
 import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
 
@@ -13,6 +14,20 @@ function createTypeParsers() {
   return types;
 }
 
+/**
+ * The promise form of pg's `query` assigns its callback to a property. V8 allocates such a function in the old
+ * generation, where it keeps the result's rows alive until a full garbage collection. The callback form does not.
+ */
+function createDialectPool(pool) {
+  return {
+    async connect() {
+      const client = await pool.connect();
+      return {query: promisify(client.query).bind(client), release: client.release};
+    },
+    end: () => pool.end(),
+  };
+}
+
 /** @returns {{db: Kysely, pool: pg.Pool, close: () => Promise<void>}} */
 export function connectDatabase(databaseUrl, logger) {
   const pool = new pg.Pool({
@@ -26,7 +41,7 @@ export function connectDatabase(databaseUrl, logger) {
   pool.on('error', error => logger.debug({err: error}, 'idle database connection removed from the pool'));
 
   const db = new Kysely({
-    dialect: new PostgresDialect({pool}),
+    dialect: new PostgresDialect({pool: createDialectPool(pool)}),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });
   return {db, pool, close: () => pool.end()};
