@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {beforeEach, describe, expect, it} from 'vitest';
-import {MINUTE_MS} from '../clock.js';
 import {setUpTestContext, TEST_START_TIME} from '../../test/testContext.js';
 import {
   buildActivity,
@@ -10,6 +9,7 @@ import {
   getTimestamp,
 } from '../../test/testLogbook.js';
 import {createTestUser} from '../../test/testUser.js';
+import {MINUTE_MS} from '../clock.js';
 
 const context = setUpTestContext();
 let client;

@@ -70,11 +70,7 @@ export function createActivityRepository(db) {
     },
 
     insertActivity(activity) {
-      return db
-        .insertInto('activities')
-        .values(activity)
-        .returning(activitySelection)
-        .executeTakeFirstOrThrow();
+      return db.insertInto('activities').values(activity).returning(activitySelection).executeTakeFirstOrThrow();
     },
 
     updateActivity(userId, activityId, changes) {

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {isVerifiedAfterEdit, LIMITS, VERIFIED_READ_ONLY_FIELDS} from 'cpd-rules';
 import {findOrCreateCycle} from '../cycles/cycleService.js';
-import {enqueueFileDeletionJob} from '../storage/fileDeletion.js';
 import {ApiError, createNotFoundError, createValidationError} from '../http/ApiError.js';
+import {enqueueFileDeletionJob} from '../storage/fileDeletion.js';
 import {runUserTransaction} from '../users/userTransaction.js';
 
 const MANUAL_ACTIVITY_DEFAULTS = {
