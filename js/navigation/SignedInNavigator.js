@@ -1,3 +1,4 @@
+import {Fragment} from 'react';
 import {activityScreens} from '../activities/screens';
 import {courseScreens} from '../courses/screens';
 import {cvScreens} from '../cv/screens';
@@ -25,15 +26,16 @@ const SCREENS = [
 ];
 
 export function SignedInNavigator() {
-  const {fullName, profession, division, registrationNo, registrationExpiry} = useUser();
+  const {id, fullName, profession, division, registrationNo, registrationExpiry} = useUser();
   const hasProfile = [fullName, profession, division, registrationNo, registrationExpiry].every(Boolean);
+  // A sign-in link can switch accounts; the keys discard every screen and form of the previous user.
   if (!hasProfile) {
-    return <OnboardingNavigator />;
+    return <OnboardingNavigator key={id} />;
   }
   return (
-    <>
+    <Fragment key={id}>
       <ScreenStack screens={SCREENS} />
       <ReminderScheduler />
-    </>
+    </Fragment>
   );
 }
