@@ -76,12 +76,10 @@ const findings = {
   rejected_changes: finding => ({
     title: `${countActivities(finding)} couldn’t be backed up`,
     subtitle: 'The summary shows this phone’s version',
-    filterLabel: 'Not backed up',
   }),
   failed_files: ({fileCount}) => ({
     title: `${formatCount(fileCount, 'file')} couldn’t be uploaded`,
     subtitle: 'Counted in the summary, but not backed up',
-    filterLabel: 'Upload failed',
   }),
   pending_files: ({fileCount}) => ({
     title: `${formatCount(fileCount, 'file')} not yet uploaded`,
@@ -138,7 +136,7 @@ export const reportStrings = {
     notPulledMessage:
       'A summary made now could be missing activities. Connect once so this phone has them all. After that, exports work offline.',
     notSynced: lastSyncedAt =>
-      `Includes everything on this phone. Changes made on another phone since ${formatRecentInstant(lastSyncedAt)} aren’t in it.`,
+      `Includes everything on this phone, but no changes made on another since ${formatRecentInstant(lastSyncedAt)}.`,
     syncFindings: syncFindings => syncFindings.map(finding => `${findings[finding.kind](finding).title}.`).join(' '),
     review: 'Review',
   },

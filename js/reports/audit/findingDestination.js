@@ -13,12 +13,13 @@ export function getFindingDestination({kind, activityIds}, {cycle, progress, fil
       return ['Activities', {cycleStartDate}];
     case 'not_registered':
     case 'registration_lapsed':
-    case 'registration_rejected':
     case 'registration_complete':
       return ['EditProfile'];
     case 'deleted_elsewhere':
-      // The list omits these activities, so they are opened one at a time.
-      return ['ActivityDetail', {activityId: activityIds[0]}];
+    case 'rejected_changes':
+    case 'failed_files':
+    case 'registration_rejected':
+      return ['SyncProblems'];
     default:
       if (activityIds.length === 1) {
         return [kind === 'no_provider' ? 'ActivityForm' : 'ActivityDetail', {activityId: activityIds[0]}];

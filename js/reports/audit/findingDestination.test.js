@@ -14,7 +14,7 @@ test.each([
   [{kind: 'no_evidence', activityIds: ['a']}, ['ActivityDetail', {activityId: 'a'}]],
   [{kind: 'no_evidence', activityIds: ['a', 'b']}, ['Activities', {cycleStartDate, evidence: 'without'}]],
   [{kind: 'no_provider', activityIds: ['a']}, ['ActivityForm', {activityId: 'a'}]],
-  [{kind: 'deleted_elsewhere', activityIds: ['a', 'b']}, ['ActivityDetail', {activityId: 'a'}]],
+  [{kind: 'deleted_elsewhere', activityIds: ['a', 'b']}, ['SyncProblems']],
   [
     {kind: 'duplicates', activityIds: ['a', 'b']},
     ['Activities', {cycleStartDate, activityIds: ['a', 'b'], filterLabel: 'Label'}],

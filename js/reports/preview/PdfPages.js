@@ -34,7 +34,7 @@ export function PdfPages({path}) {
         onLoad={document => setPageCount(document.pageCount)}
         onPageChange={setPageNumber}
         onError={() => setHasFailed(true)}
-        style={styles.pages}
+        style={styles.viewer}
       />
       {pageCount !== null && (
         <View style={styles.indicator}>
@@ -49,6 +49,7 @@ export function PdfPages({path}) {
 
 const useStyles = createStylesHook(({colors}) => ({
   pages: {flex: 1, backgroundColor: colors.divider},
+  viewer: {flex: 1, marginTop: spacing.md, marginHorizontal: spacing.md, backgroundColor: colors.divider},
   indicator: {
     position: 'absolute',
     bottom: spacing.md,

@@ -11,10 +11,13 @@ export function getSummaryFileName({cycle, practitioner}) {
   return `CPD-summary-${getYear(cycle.startDate)}-${getYear(cycle.endDate)}-${practitioner.registrationNo}.pdf`;
 }
 
+function isShortRow({title, providerName, learningOutcome}) {
+  return learningOutcome.length <= SHORT_OUTCOME_LENGTH && !/[\n\r\t]/.test(title + providerName + learningOutcome);
+}
+
 /** Only the engine knows how tall text prints, so a long first row is measured by printing the report up to it. */
 async function checkFirstRowOverflow(services, report, path) {
-  const outcome = report.rows[0]?.learningOutcome ?? '';
-  if (outcome.length <= SHORT_OUTCOME_LENGTH && !outcome.includes('\n')) {
+  if (report.rows.length === 0 || isShortRow(report.rows[0])) {
     return false;
   }
   const document = await printHtml(services, {html: renderFirstRowHtml(report), path});
