@@ -1,0 +1,19 @@
+/** @typedef {import('./schema').components['schemas']['Tokens']} Tokens */
+
+export function requestSignInLink(client, email) {
+  return client.request({method: 'post', url: '/auth/magic-link', data: {email}, isPublic: true});
+}
+
+/** Resolves to the link's `{purpose, email, userId}` without using the link. */
+export function previewLink(client, token) {
+  return client.request({method: 'post', url: '/auth/magic-link/preview', data: {token}, isPublic: true});
+}
+
+/**
+ * Uses the link. With `isOwnerSignedIn` the request carries the bearer token, without which the server removes an
+ * unconfirmed account's password and refuses a change of email.
+ * @returns {Promise<Tokens>}
+ */
+export function verifyLink(client, token, {isOwnerSignedIn}) {
+  return client.request({method: 'post', url: '/auth/magic-link/verify', data: {token}, isPublic: !isOwnerSignedIn});
+}
