@@ -8,7 +8,7 @@ export const localStoreStrings = {
     message: 'Nothing has been removed. Check that your phone has free space, then try again.',
   },
   retry: 'Try again',
-  reset: 'Clear this phone and sign in again',
+  reset: 'Clear and sign in again',
   confirmReset: {
     title: 'Clear this phone?',
     message: 'Everything that was backed up returns when you sign in. Anything not yet backed up will be lost.',

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {buildActivityFields} from '../builders';
+import {flushPromises} from '../startPhone';
 import {buildPdfFile} from './connectedPhone';
 
 const DAY_MS = 86_400_000;
@@ -75,8 +76,26 @@ async function restartPhone({phone}) {
   await phone.restart();
 }
 
+/** Both phones change one activity. The first does so offline, or loses the reply and then goes offline. */
+async function causeConflict({phone, otherPhone, changeNames, isReplyLost, ...context}) {
+  for (const syncingPhone of [phone, otherPhone, phone]) {
+    await syncingPhone.setOnline(true);
+    await syncingPhone.actions.sync();
+  }
+  phone.clock.skewMs = context.skewMs;
+  await (isReplyLost ? phone.network.queueFaults(['lost_reply']) : phone.setOnline(false));
+  await COMMANDS[changeNames[0]].run({...context, phone});
+  await flushPromises();
+  await phone.network.waitForResponses();
+  await phone.setOnline(false);
+
+  await otherPhone.actions.sync();
+  await COMMANDS[changeNames[1]].run({...context, phone: otherPhone});
+  await otherPhone.actions.sync();
+}
+
 const COMMANDS = {
-  create: {weight: 3, run: createEntry},
+  create: {weight: 4, run: createEntry},
   edit: {weight: 7, run: withActivity(editEntry)},
   delete: {weight: 2, run: withActivity(deleteEntry)},
   attach: {weight: 5, run: withActivity(attachFile)},
@@ -89,20 +108,25 @@ const COMMANDS = {
   goOnline: {weight: 2, run: ({phone}) => phone.setOnline(true)},
   queueFaults: {weight: 3, run: ({phone, faults}) => phone.network.queueFaults(faults)},
   skewClock: {weight: 2, run: ({phone, skewMs}) => Object.assign(phone.clock, {skewMs})},
+  conflict: {weight: 3, run: causeConflict},
   restart: {weight: 2, run: restartPhone},
 };
+
+const changeNameArbitrary = fc.constantFrom('edit', 'edit', 'attach', 'removeFile', 'delete');
 
 export const commandArbitrary = fc.record({
   name: fc.oneof(...Object.entries(COMMANDS).map(([name, {weight}]) => ({weight, arbitrary: fc.constant(name)}))),
   phoneIndex: fc.constantFrom(0, 1),
   index: fc.nat(2),
   faults: fc.array(fc.constantFrom('lost_reply', 'lost_request', 'unavailable', 'none'), {minLength: 1, maxLength: 3}),
+  changeNames: fc.tuple(changeNameArbitrary, changeNameArbitrary),
+  isReplyLost: fc.boolean(),
   skewMs: fc.constantFrom(-DAY_MS, 0, DAY_MS),
 });
 
 export async function runCommand({name, phoneIndex, ...parameters}, phones, model) {
   try {
-    await COMMANDS[name].run({...parameters, phone: phones[phoneIndex], model});
+    await COMMANDS[name].run({...parameters, phone: phones[phoneIndex], otherPhone: phones[1 - phoneIndex], model});
   } catch (error) {
     if (!CONCURRENT_DELETE_CODES.includes(error.code)) {
       throw error;

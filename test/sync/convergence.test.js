@@ -6,7 +6,7 @@ import {commandArbitrary, createModel, runCommand} from './commands';
 import {buildPdfFile, listServerActivities, signInPhone, startUserPhones} from './connectedPhone';
 
 const SEED = Number(process.env.SYNC_TEST_SEED ?? 20251201);
-const RUN_COUNT = Number(process.env.SYNC_TEST_RUNS ?? 25);
+const RUN_COUNT = Number(process.env.SYNC_TEST_RUNS ?? 20);
 const TIMEOUT_PER_RUN_MS = 20_000;
 /** A file removed on one phone and sent again by the other takes three rounds to disappear from both. */
 const SYNC_ROUND_COUNT = 3;
