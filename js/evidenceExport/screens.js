@@ -1,1 +1,3 @@
-export const evidenceExportScreens = [];
+import {EvidenceExportScreen} from './EvidenceExportScreen';
+
+export const evidenceExportScreens = [{name: 'EvidenceExport', component: EvidenceExportScreen}];

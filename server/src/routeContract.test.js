@@ -63,7 +63,7 @@ beforeAll(async () => {
 beforeEach(() => context.db.deleteFrom('rateLimits').execute());
 
 function getPath(route, id = owner.resourceIds[route.resourceName]) {
-  return route.path.replace('{id}', id);
+  return route.path.replace('{id}', id).replace('{partNumber}', '1');
 }
 
 /** One body with valid values for the required fields of every route, each of which ignores the others. */

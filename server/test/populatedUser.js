@@ -2,6 +2,7 @@ import {DEFAULT_REMINDER_SETTINGS} from 'cpd-rules';
 import {signQrPayload} from '../src/scans/qrSignature.js';
 import {buildJpeg} from './fixtures/files.js';
 import {createTestCourse, getCourseTimes} from './testCourse.js';
+import {startTestExport} from './testExport.js';
 import {buildActivity, createTestActivity, createTestEvidence, getTimestamp} from './testLogbook.js';
 import {createTestUser, generateEmail} from './testUser.js';
 
@@ -18,6 +19,7 @@ export async function createPopulatedUser(context, overrides) {
   await client.put(`/activities/${activity.id}`, buildActivity({mutationId: activity.id, updatedAt: getTimestamp(0)}));
   const evidence = await createTestEvidence(client, activity, {bytes: await buildJpeg(), partName: 'Certificate.jpg'});
   await client.delete(`/activities/${(await createTestActivity(client)).id}`);
+  const {body: evidenceExport} = await startTestExport(client, [{...activity, evidence: [evidence]}]);
 
   const bookedCourse = await createTestCourse(context);
   const {body: booking} = await client.post(`/courses/${bookedCourse.id}/bookings`);
@@ -37,6 +39,12 @@ export async function createPopulatedUser(context, overrides) {
 
   return {
     ...session,
-    resourceIds: {activities: activity.id, evidence: evidence.id, courses: bookedCourse.id, bookings: booking.id},
+    resourceIds: {
+      activities: activity.id,
+      evidence: evidence.id,
+      courses: bookedCourse.id,
+      bookings: booking.id,
+      'evidence-exports': evidenceExport.id,
+    },
   };
 }

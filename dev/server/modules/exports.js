@@ -1,2 +1,4 @@
+import {createExportRepositories} from '../memory/exportRepositories.js';
+
 /** @type {import('./index.js').DevModule} */
-export const exportsDevModule = {};
+export const exportsDevModule = {createMemoryRepositories: createExportRepositories};

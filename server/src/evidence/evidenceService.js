@@ -3,7 +3,7 @@ import {LIMITS} from 'cpd-rules';
 import {getActivity} from '../activities/activityService.js';
 import {addMilliseconds, HOUR_MS} from '../clock.js';
 import {ApiError, createNotFoundError, createValidationError} from '../http/ApiError.js';
-import {enqueueFileDeletionJob} from '../storage/fileDeletion.js';
+import {discardFiles, enqueueFileDeletionJob} from '../storage/fileDeletion.js';
 import {runUserTransaction} from '../users/userTransaction.js';
 import {normalizeFileName} from './fileName.js';
 
@@ -60,19 +60,12 @@ async function storeFiles({repositories, storage, clock}, evidence, {filePath, p
   }
 }
 
-/** Moves only the deletions that are still scheduled, so it cannot affect the files of a committed row. */
-async function discardFiles(dependencies, evidence) {
-  const {repositories, clock} = dependencies;
-  await repositories.fileDeletions.rescheduleFileDeletions(listFileKeys(evidence), clock.now());
-  await enqueueFileDeletionJob(dependencies);
-}
-
 /** Repeats the checks under the user's lock, which makes the limits exact for concurrent uploads. */
 function commitEvidence(dependencies, evidence) {
   return runUserTransaction(dependencies, evidence.userId, async transaction => {
     const storedEvidence = await checkUpload(transaction, evidence);
     if (storedEvidence) {
-      await discardFiles(transaction, evidence);
+      await discardFiles(transaction, listFileKeys(evidence));
       return storedEvidence;
     }
     await transaction.repositories.evidence.insertEvidence(evidence);
@@ -107,7 +100,7 @@ export async function addEvidence(dependencies, upload, filePath) {
     return await commitEvidence(dependencies, evidence);
   } catch (error) {
     if (error instanceof ApiError) {
-      await discardFiles(dependencies, evidence);
+      await discardFiles(dependencies, listFileKeys(evidence));
     }
     throw error;
   }

@@ -1,27 +1,13 @@
 import pLimit from 'p-limit';
-import {Tinypool} from 'tinypool';
 import {detectMimeType} from './detectMimeType.js';
 import {InvalidFileError} from './InvalidFileError.js';
+import {createProcessPool} from './processPool.js';
 
 const TASK_TIMEOUT_MS = 60_000;
-const IDLE_TIMEOUT_MS = 10_000;
-const MAX_HEAP_MEGABYTES = 256;
 
-/**
- * Files are parsed one at a time in a child process, so a decoder that crashes or exhausts its memory cannot stop the
- * server. The process starts on demand and exits when idle, which returns its memory to the system.
- */
+/** Files are parsed one at a time, in a child process. */
 export function createFileInspector({logger}) {
-  const pool = new Tinypool({
-    filename: new URL('./inspectionWorker.js', import.meta.url).href,
-    runtime: 'child_process',
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: IDLE_TIMEOUT_MS,
-    execArgv: [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
-    env: {},
-  });
-  pool.on('error', error => logger.warn({err: error}, 'idle file inspection process exited'));
+  const pool = createProcessPool(new URL('./inspectionWorker.js', import.meta.url), logger);
   // Tasks queue here rather than in the pool, so that the timeout excludes the time spent queued.
   const limitConcurrency = pLimit(1);
 

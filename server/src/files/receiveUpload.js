@@ -5,16 +5,17 @@ import {pipeline} from 'node:stream/promises';
 import busboy from 'busboy';
 import {ApiError, createValidationError} from '../http/ApiError.js';
 
-/** The allowance for boundaries, part headers and text fields. */
-const MAX_OVERHEAD_BYTES = 512 * 1024;
+/** The allowance for boundaries and part headers. */
+const MAX_OVERHEAD_BYTES = 448 * 1024;
+const DEFAULT_MAX_FIELD_BYTES = 64 * 1024;
 
-function createParser(request, maxFileBytes) {
+function createParser(request, {maxFileBytes, maxFieldBytes}) {
   const contentType = request.headers.get('Content-Type') ?? '';
   if (!/^multipart\/form-data\s*;.*boundary=/i.test(contentType) || !request.body) {
     throw new ApiError(415, 'unsupported_media_type', {message: 'body must be multipart/form-data with a boundary'});
   }
   // busboy reports a file as truncated once it reaches `fileSize`, even when it ends exactly there.
-  const limits = {files: 1, fileSize: maxFileBytes + 1};
+  const limits = {files: 1, fileSize: maxFileBytes + 1, fieldSize: maxFieldBytes};
   return busboy({headers: {'content-type': contentType}, defParamCharset: 'utf8', limits});
 }
 
@@ -23,12 +24,12 @@ function createSizeError(maxFileBytes) {
 }
 
 /** Counts the bytes as they arrive, since a chunked request declares no length. */
-async function* readBody(request, maxFileBytes) {
+async function* readBody(request, {maxFileBytes, maxFieldBytes}) {
   let byteCount = 0;
   // Cancelling the body would close the connection before the refusal is sent.
   for await (const chunk of request.body.values({preventCancel: true})) {
     byteCount += chunk.length;
-    if (byteCount > maxFileBytes + MAX_OVERHEAD_BYTES) {
+    if (byteCount > maxFileBytes + maxFieldBytes + MAX_OVERHEAD_BYTES) {
       throw createSizeError(maxFileBytes);
     }
     yield chunk;
@@ -39,7 +40,8 @@ async function* readBody(request, maxFileBytes) {
  * Streams the part named `file` of the multipart `request` into `directory`.
  * @returns {Promise<{fields: Record<string, string>, file: {path: string, name: string, sizeBytes: number}}>}
  */
-export async function receiveUpload(request, {directory, maxFileBytes}) {
+export async function receiveUpload(request, {directory, maxFileBytes, maxFieldBytes = DEFAULT_MAX_FIELD_BYTES}) {
+  const limits = {maxFileBytes, maxFieldBytes};
   const fields = new Map();
   let filePart;
   let writeError;
@@ -55,11 +57,11 @@ export async function receiveUpload(request, {directory, maxFileBytes}) {
   }
 
   try {
-    const parser = createParser(request, maxFileBytes);
+    const parser = createParser(request, limits);
     parser.on('field', (name, value) => fields.set(name, value));
     parser.on('file', (...part) => writeFilePart(parser, ...part));
     parser.on('filesLimit', () => parser.emit('error', createValidationError({file: 'body must hold only one file'})));
-    await pipeline(Readable.from(readBody(request, maxFileBytes), {objectMode: false}), parser);
+    await pipeline(Readable.from(readBody(request, limits), {objectMode: false}), parser);
   } catch (error) {
     await filePart?.completion;
     throw error instanceof ApiError

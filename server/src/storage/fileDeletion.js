@@ -7,6 +7,12 @@ export function enqueueFileDeletionJob({repositories}) {
   return repositories.jobs.enqueueJob(FILE_DELETION_TASK, {}, {jobKey: FILE_DELETION_TASK});
 }
 
+/** Deletes now those of `fileKeys` that are scheduled for a later deletion, so it cannot affect a file that is kept. */
+export async function discardFiles(dependencies, fileKeys) {
+  await dependencies.repositories.fileDeletions.rescheduleFileDeletions(fileKeys, dependencies.clock.now());
+  await enqueueFileDeletionJob(dependencies);
+}
+
 /**
  * Deletes every due file in `file_deletions`. A row is removed only after its file, so a storage failure or a crash
  * loses nothing. A file that fails does not block the others; the task then rejects, and the job is retried.
