@@ -70,7 +70,7 @@ export function ConfirmProvider({children}) {
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-  container: {maxHeight: '90%', marginHorizontal: spacing.xl},
+  container: {maxHeight: '90%', marginHorizontal: spacing.xl, borderRadius: radii.sheet},
   dialog: {flexShrink: 1, borderRadius: radii.sheet, backgroundColor: colors.surface, overflow: 'hidden'},
   content: {gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md},
   actions: {gap: spacing.xs, marginTop: spacing.sm},

@@ -46,7 +46,7 @@ export function Sheet({isVisible, title, message, onDismiss, children}) {
 
 const useStyles = createStylesHook(({colors}) => ({
   wrapper: {justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.xxl},
-  container: {maxHeight: '100%'},
+  container: {maxHeight: '100%', borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet},
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,

@@ -9,13 +9,19 @@ const DURATION_WITH_ACTION_MS = 8000;
 const TAB_BAR_CLEARANCE = 76;
 
 const SnackbarContext = createContext(null);
+const SnackbarHeightContext = createContext(0);
 
 /** Returns `showSnackbar(message, action?)`, where `action` is `{label, onPress}`. */
 export function useSnackbar() {
   return useContext(SnackbarContext);
 }
 
-function SnackbarMessage({message, action, onDismiss}) {
+/** Returns the visible snackbar's height, or 0, so that a floating button can move above it. */
+export function useSnackbarHeight() {
+  return useContext(SnackbarHeightContext);
+}
+
+function SnackbarMessage({message, action, onDismiss, onLayout}) {
   useAnnouncement(message);
   return (
     <Snackbar
@@ -23,6 +29,7 @@ function SnackbarMessage({message, action, onDismiss}) {
       action={action}
       duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       onDismiss={onDismiss}
+      onLayout={onLayout}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}>
       {message}
@@ -32,6 +39,7 @@ function SnackbarMessage({message, action, onDismiss}) {
 
 export function SnackbarProvider({children}) {
   const [{id, content}, setSnackbar] = useState({id: 0, content: null});
+  const [height, setHeight] = useState(0);
 
   const showSnackbar = useCallback((message, action) => {
     Keyboard.dismiss();
@@ -41,8 +49,15 @@ export function SnackbarProvider({children}) {
   // The key restarts the timer when one message replaces another.
   return (
     <SnackbarContext.Provider value={showSnackbar}>
-      {children}
-      {content && <SnackbarMessage key={id} {...content} onDismiss={() => setSnackbar({id, content: null})} />}
+      <SnackbarHeightContext.Provider value={content ? height : 0}>{children}</SnackbarHeightContext.Provider>
+      {content && (
+        <SnackbarMessage
+          key={id}
+          {...content}
+          onDismiss={() => setSnackbar({id, content: null})}
+          onLayout={event => setHeight(event.nativeEvent.layout.height)}
+        />
+      )}
     </SnackbarContext.Provider>
   );
 }
