@@ -1,3 +1,73 @@
+import {useNavigation} from '@react-navigation/native';
+import {Banner, useSaveErrorHandler} from '../components';
+import {useNow} from '../courses/useNow';
+import {reminderStrings as strings} from '../strings/reminders';
+import {useActivities, useLocalValue, useReminders} from '../sync';
+import {openReminder} from './reminderDestination';
+import {planReminders} from './reminderPlan';
+import {useNotificationPermission} from './useNotificationPermission';
+import {useReminderInputs} from './useReminderInputs';
+
+/** `cycle_end` has no banner, because the dashboard shows every user a card for a closed cycle. */
+const BANNER_STYLES = {
+  shortfall: {tone: 'warning', icon: 'progress-clock'},
+  registration_renewal: {tone: 'warning', icon: 'card-account-details-outline'},
+  course_start: {tone: 'primary', icon: 'school-outline'},
+};
+
+function DueReminderBanners() {
+  const navigation = useNavigation();
+  const handleSaveError = useSaveErrorHandler();
+  const {inputs, dismissReminder} = useReminderInputs();
+  const now = useNow();
+  const seenKeys = [...inputs.dismissedKeys, ...inputs.storedItems.filter(({sent}) => sent).map(({key}) => key)];
+
+  // A shortfall's notification opens the dashboard, which is where its banner already is.
+  const openBanner = ({kind, params}) =>
+    kind === 'shortfall' ? navigation.navigate('Courses') : openReminder(navigation, {kind, ...params});
+
+  return planReminders({...inputs, now})
+    .filter(({key, kind, fireAt}) => kind in BANNER_STYLES && fireAt <= now && !seenKeys.includes(key))
+    .map(reminder => (
+      <Banner
+        key={reminder.key}
+        {...BANNER_STYLES[reminder.kind]}
+        title={reminder.title}
+        message={reminder.body}
+        actions={[{label: strings.bannerActions[reminder.kind], onPress: () => openBanner(reminder)}]}
+        onDismiss={() => dismissReminder(reminder.key).catch(handleSaveError)}
+      />
+    ));
+}
+
+function PermissionInvitation({onAccept}) {
+  const handleSaveError = useSaveErrorHandler();
+  const hasActivities = useActivities().length > 0;
+  const hasEnabledReminder = Object.values(useReminders().settings).includes(true);
+  const [isDeclined, setIsDeclined] = useLocalValue('isNotificationInvitationDeclined', false);
+  if (!hasActivities || !hasEnabledReminder || isDeclined) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="bell-outline"
+      title={strings.permission.title}
+      message={strings.permission.message}
+      actions={[
+        {label: strings.permission.allow, onPress: onAccept},
+        {label: strings.permission.postpone, onPress: () => setIsDeclined(true).catch(handleSaveError)},
+      ]}
+    />
+  );
+}
+
+/** While notifications are off: the reminders that are due, and one invitation to turn notifications on. */
 export function ReminderBanners() {
-  return null;
+  const {isOff, canAsk, requestPermission} = useNotificationPermission();
+  return (
+    <>
+      {isOff && <DueReminderBanners />}
+      {canAsk && <PermissionInvitation onAccept={requestPermission} />}
+    </>
+  );
 }

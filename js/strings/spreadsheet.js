@@ -1,0 +1,25 @@
+export const spreadsheetStrings = {
+  title: 'Export a spreadsheet',
+  subtitle: 'Every activity, as a CSV file',
+  shareTitle: 'CPD activities',
+  fileName: today => `CPD-activities-${today}.csv`,
+  notPulled:
+    'Your logbook hasn’t reached this phone yet, so a spreadsheet would be missing activities. Connect and try again.',
+  empty: 'You have no activities to export yet.',
+  yes: 'Yes',
+  no: 'No',
+  headings: {
+    cycle: 'Cycle',
+    startDate: 'Start date',
+    endDate: 'End date',
+    title: 'Title',
+    provider: 'Provider',
+    type: 'Type',
+    category: 'Category',
+    hours: 'Hours',
+    verified: 'Verified',
+    evidence: 'Evidence files',
+    learningOutcome: 'Learning outcome',
+    notes: 'Notes',
+  },
+};
