@@ -1,7 +1,10 @@
+const {readFile} = require('node:fs/promises');
 const {expect, expectAccessible, test} = require('./fixtures');
 const {attachFiles, openActivity, pressButton} = require('./support/activityScreens');
 const {buildCertificatePdf, buildProgramPhoto} = require('./support/evidenceFiles');
+const {PHONE_SIZES} = require('./support/phoneSizes');
 
+const HEIC_PATH = require.resolve('../server/test/fixtures/gradient.heic');
 const MEGABYTE = 1024 * 1024;
 const TITLE = 'Rotary endodontics';
 
@@ -41,6 +44,15 @@ test('a 12 MB file is rejected with the size limit message', async ({page, phone
   await expect(page.getByText('0 of 10')).toBeVisible();
 });
 
+test('a refusal is scrolled into view from below several rows of files', async ({page, phone, api}) => {
+  await page.setViewportSize(PHONE_SIZES.small);
+  await openAppAtActivity({page, phone, api}, Array(8).fill(await buildCertificatePdf()));
+
+  await attachFiles({page, phone}, [{name: 'Notes.txt', mimeType: 'text/plain', buffer: Buffer.from('Notes')}]);
+
+  await expect(page.getByText('“Notes.txt” isn’t a PDF, JPEG, PNG or HEIC file.')).toBeInViewport({ratio: 1});
+});
+
 test('a truncated PDF that the server refuses shows the cause', async ({page, phone, api}) => {
   await openAppAtActivity({page, phone, api});
   const file = await buildCertificatePdf();
@@ -74,6 +86,16 @@ test('evidence from another phone opens, and then opens and shares offline', asy
 
   const sharedFile = await phone.getSharedFile(() => pressButton(page, 'Share file'));
   expect(sharedFile).toEqual({name: 'Program.jpg', buffer: photo.buffer});
+});
+
+test('a HEIC photo that the phone cannot decode shows once it has uploaded', async ({page, phone, api}) => {
+  await openAppAtActivity({page, phone, api});
+  await attachFiles({page, phone}, [{name: 'Letter.heic', mimeType: 'image/heic', buffer: await readFile(HEIC_PATH)}]);
+
+  await pressButton(page, 'Letter.heic, Uploaded');
+
+  const image = page.getByTestId('full-image').locator('img');
+  await expect.poll(() => image.evaluate(element => element.naturalWidth)).toBeGreaterThan(0);
 });
 
 test('a double tap zooms into a photo', async ({page, phone, api}) => {

@@ -81,8 +81,8 @@ export function ActivitiesScreen({navigation}) {
         refreshControl={<PullToRefresh onRefresh={refreshActivities} />}
         contentContainerStyle={styles.list}
       />
-      {/* The empty logbook has the same action as its main button. */}
-      {(hasActivities || !hasPulled) && (
+      {/* It would cover the buttons of an empty state. */}
+      {activities.length > 0 && (
         <IconButton
           icon="plus"
           label={activityStrings.add}

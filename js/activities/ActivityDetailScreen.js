@@ -2,6 +2,7 @@ import {getCycleForDate, getLocalDate} from 'cpd-rules';
 import {StyleSheet, View} from 'react-native';
 import {BadgeRow, Card, DetailRow, Header, IconButton, ListCard, Screen, Text} from '../components';
 import {EvidenceSection} from '../evidence/EvidenceSection';
+import {useEvidencePicker} from '../evidence/useEvidencePicker';
 import {activityStrings} from '../strings/activities';
 import {activityFormStrings} from '../strings/activityForm';
 import {formatCycleYears, formatDateRange, formatHours} from '../strings/format';
@@ -12,6 +13,7 @@ import {ActivityBadges} from './ActivityBadges';
 import {OrphanedActivityBanner, RejectedActivityBanner} from './ActivityProblemBanners';
 import {MissingActivityScreen} from './MissingActivityScreen';
 import {SyncBadge} from './SyncBadge';
+import {hasUnresolvedChange} from './syncProblems';
 import {useActivityDeletion} from './useActivityDeletion';
 import {useRetainedActivity} from './useRetainedActivity';
 
@@ -22,7 +24,8 @@ function ActivityHeading({activity}) {
     <View style={styles.heading}>
       <BadgeRow style={styles.badges}>
         <ActivityBadges activity={activity} />
-        {activity.syncState === 'pending' && <SyncBadge activity={activity} />}
+        {/* An unresolved change has a banner instead. */}
+        {!hasUnresolvedChange(activity) && <SyncBadge activity={activity} />}
       </BadgeRow>
       <Text role="heading" variant="headline" selectable>
         {activity.title}
@@ -67,6 +70,7 @@ export function ActivityDetailScreen({route, navigation}) {
   const {activity, isRemoved} = useRetainedActivity(route.params.activityId);
   const {requestDeletion, isDeleting} = useActivityDeletion();
   const {attachEvidence} = useLogbook();
+  const picker = useEvidencePicker({activity, onPick: pickedFiles => attachEvidence(activity.id, pickedFiles)});
   if (isRemoved && !isDeleting) {
     return <MissingActivityScreen />;
   }
@@ -90,7 +94,7 @@ export function ActivityDetailScreen({route, navigation}) {
       <ActivityFacts activity={activity} />
       <TextCard title={activityFormStrings.learningOutcome} text={activity.learningOutcome} />
       <TextCard title={activityFormStrings.notes} text={activity.notes} />
-      <EvidenceSection activity={activity} onPick={pickedFiles => attachEvidence(activity.id, pickedFiles)} />
+      <EvidenceSection activity={activity} picker={picker} />
       <Text variant="caption" color="textSecondary" isCentered>
         {detailStrings.loggedOn(getLocalDate(new Date(activity.createdAt)))}
       </Text>

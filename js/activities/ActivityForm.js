@@ -5,6 +5,7 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {Button, ButtonRow, FormScreen, Header, IconButton, useDiscardGuard, useSnackbar} from '../components';
 import {EvidenceSection} from '../evidence/EvidenceSection';
+import {useEvidencePicker} from '../evidence/useEvidencePicker';
 import {usePickedFiles} from '../evidence/usePickedFiles';
 import {useToday} from '../services/useToday';
 import {activityStrings} from '../strings/activities';
@@ -45,6 +46,7 @@ export function ActivityForm({activity, isDeleted = false, initialValues, previo
     mode: 'onTouched',
   });
   const pickedFiles = usePickedFiles();
+  const picker = useEvidencePicker({activity, pickedFiles: pickedFiles.files, onPick: pickedFiles.addFiles});
   const allowClose = useDiscardGuard(
     Object.keys(form.formState.dirtyFields).length > 0 || pickedFiles.files.length > 0,
   );
@@ -75,6 +77,8 @@ export function ActivityForm({activity, isDeleted = false, initialValues, previo
     }
   }
 
+  // A file from cloud storage can take a while to copy, and a save before then would leave it out.
+  const isBusy = isSaving || picker.isPicking;
   const isSavedAsNew = isDeleted && !isDeleting;
   const limitError = !activity && isAtLimit && !isSaving ? syncProblemStrings.activityLimit : null;
   return (
@@ -98,7 +102,7 @@ export function ActivityForm({activity, isDeleted = false, initialValues, previo
             <Button label={commonStrings.cancel} variant="tonal" onPress={navigation.goBack} />
             <Button
               label={isSavedAsNew ? syncProblemStrings.orphaned.saveAsNew : commonStrings.save}
-              isBusy={isSaving}
+              isBusy={isBusy}
               onPress={() => submit(closeForm)}
             />
           </ButtonRow>
@@ -108,9 +112,9 @@ export function ActivityForm({activity, isDeleted = false, initialValues, previo
       {activity && <EditNotices activity={activity} />}
       <ActivityFields form={form} latestDate={latestDate} verifiedActivity={verifiedActivity} />
       <EvidenceSection
-        activity={isDeleted && activity.syncState !== 'deleted_elsewhere' ? undefined : activity}
+        activity={activity}
         pickedFiles={pickedFiles.files}
-        onPick={pickedFiles.addFiles}
+        picker={picker}
         onRemovePickedFile={pickedFiles.removeFile}
       />
       {!activity && (
@@ -118,7 +122,7 @@ export function ActivityForm({activity, isDeleted = false, initialValues, previo
           label={activityFormStrings.saveAndAddAnother}
           icon="playlist-plus"
           variant="tonal"
-          disabled={isSaving}
+          disabled={isBusy}
           onPress={() => submit(onAddAnother)}
         />
       )}

@@ -5,10 +5,14 @@ import {useRetainedActivity} from './useRetainedActivity';
 
 function ActivityEditor({activityId}) {
   const {activity, isRemoved} = useRetainedActivity(activityId);
-  return activity ? (
-    <ActivityForm activity={activity} isDeleted={isRemoved || activity.syncState === 'deleted_elsewhere'} />
+  if (!activity) {
+    return <MissingActivityScreen />;
+  }
+  // A removed activity's files are gone, and its signed fields no longer apply.
+  return isRemoved ? (
+    <ActivityForm activity={{...activity, verified: false, evidence: []}} isDeleted />
   ) : (
-    <MissingActivityScreen />
+    <ActivityForm activity={activity} isDeleted={activity.syncState === 'deleted_elsewhere'} />
   );
 }
 

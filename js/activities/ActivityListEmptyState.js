@@ -7,6 +7,11 @@ import {CATEGORY_LABELS} from '../strings/labels';
 import {useActivities, useLogbook, useSyncStatus} from '../sync';
 import {ALL_CYCLES} from './useActivityFilters';
 
+function AddButton() {
+  const navigation = useNavigation();
+  return <Button label={activityStrings.add} icon="plus" onPress={() => navigation.navigate('ActivityForm')} />;
+}
+
 function FirstSyncState() {
   const {isSyncing} = useSyncStatus();
   const {sync} = useLogbook();
@@ -15,6 +20,7 @@ function FirstSyncState() {
     <SkeletonList rowCount={6} />
   ) : (
     <EmptyState icon="cloud-off-outline" tone="warning" title={title} message={message}>
+      <AddButton />
       <Button label={commonStrings.retry} variant="tonal" onPress={sync} />
     </EmptyState>
   );
@@ -24,7 +30,7 @@ function EmptyLogbookState() {
   const navigation = useNavigation();
   return (
     <EmptyState icon="notebook-plus-outline" {...activityStrings.empty}>
-      <Button label={activityStrings.add} icon="plus" onPress={() => navigation.navigate('ActivityForm')} />
+      <AddButton />
       <Button
         label={activityStrings.scan}
         icon="qrcode-scan"
@@ -43,6 +49,7 @@ function NoMatchesState({list: {filters, searchText, updateFilters, clearFilters
   if (!searchText.trim() && !category && !evidence && !selection) {
     return (
       <EmptyState icon="calendar-blank-outline" title={emptyCycle.title(cycle)} message={emptyCycle.message}>
+        <AddButton />
         <Button label={emptyCycle.action} variant="tonal" onPress={showAllCycles} />
       </EmptyState>
     );

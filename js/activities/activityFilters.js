@@ -22,7 +22,7 @@ export function filterActivities(activities, {cycle, category, evidence, selecti
 
 /**
  * Returns `searchActivities(activities, searchText)`, which keeps those whose title or provider has every word.
- * It normalises each version of an activity once, so a keystroke only compares strings.
+ * It normalises each version of an activity once, even for an empty search, so a keystroke only compares strings.
  */
 export function createActivitySearch() {
   const textsByActivity = new WeakMap();
@@ -36,6 +36,9 @@ export function createActivitySearch() {
 
   return function searchActivities(activities, searchText) {
     const terms = splitSearchTerms(searchText);
-    return activities.filter(activity => terms.every(term => getSearchableText(activity).includes(term)));
+    return activities.filter(activity => {
+      const text = getSearchableText(activity);
+      return terms.every(term => text.includes(term));
+    });
   };
 }

@@ -2,9 +2,13 @@ export function hasUploadState(activity, uploadState) {
   return activity.evidence.some(item => item.uploadState === uploadState);
 }
 
+export function hasUnresolvedChange(activity) {
+  return ['rejected', 'deleted_elsewhere'].includes(activity.syncState);
+}
+
 /** Returns whether part of `activity` stays off the server until the user acts. */
 export function hasSyncProblem(activity) {
-  return ['rejected', 'deleted_elsewhere'].includes(activity.syncState) || hasUploadState(activity, 'failed');
+  return hasUnresolvedChange(activity) || hasUploadState(activity, 'failed');
 }
 
 /** Only the server assigns `cycleId`. */

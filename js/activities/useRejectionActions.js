@@ -9,10 +9,10 @@ export function useRejectionActions(id) {
   const confirmAction = useConfirm();
   const showSnackbar = useSnackbar();
   const runAction = useLogbookAction();
-  const {retry, discard, discardTitle, discardMessage, discarded} = syncProblemStrings.rejected;
+  const {retry, discard, discardTitle, discardMessage, discardConfirm, discarded} = syncProblemStrings.rejected;
 
   async function discardChange() {
-    const dialog = {title: discardTitle, message: discardMessage, confirmLabel: discard, isDestructive: true};
+    const dialog = {title: discardTitle, message: discardMessage, confirmLabel: discardConfirm, isDestructive: true};
     if (await confirmAction(dialog)) {
       await discardRejectedChange(id);
       showSnackbar(discarded);

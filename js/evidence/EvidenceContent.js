@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Badge, Button, EmptyState, Skeleton} from '../components';
-import {useServices} from '../services/ServicesContext';
+import {Button, EmptyState, Skeleton} from '../components';
+import {PdfPages} from '../reports/preview/PdfPages';
 import {commonStrings, getRequestErrorMessage} from '../strings/common';
 import {evidenceStrings} from '../strings/evidence';
 import {getLogbookErrorMessage} from '../strings/syncProblems';
@@ -36,28 +36,6 @@ function DownloadError({error, onRetry}) {
   );
 }
 
-function PdfPages({path, onError}) {
-  const {PdfView} = useServices().pdfViewer;
-  const [pageCount, setPageCount] = useState(0);
-  const [pageNumber, setPageNumber] = useState(1);
-  return (
-    <>
-      <PdfView
-        path={path}
-        onLoad={document => setPageCount(document.pageCount)}
-        onPageChange={setPageNumber}
-        onError={onError}
-        style={styles.filling}
-      />
-      {pageCount > 1 && (
-        <View style={styles.pageIndicator}>
-          <Badge label={viewerStrings.page(pageNumber, pageCount)} />
-        </View>
-      )}
-    </>
-  );
-}
-
 /** Shows one evidence file, or the reason why it cannot be shown. It must be keyed by the evidence's id. */
 export function EvidenceContent({evidence}) {
   const {getEvidencePath} = useLogbook();
@@ -88,15 +66,13 @@ export function EvidenceContent({evidence}) {
     return <ViewerMessage icon="file-alert-outline" title={viewerStrings.unreadableTitle} message={message} />;
   }
   return evidence.mimeType === PDF_MIME_TYPE ? (
-    <PdfPages path={path} onError={handleError} />
+    <PdfPages key={path} path={path} />
   ) : (
     <ZoomableImage uri={data.uri} label={evidence.fileName} onError={handleError} />
   );
 }
 
 const styles = StyleSheet.create({
-  filling: {flex: 1},
   message: {flexGrow: 1, paddingHorizontal: spacing.lg},
   loading: {flex: 1, padding: spacing.lg},
-  pageIndicator: {position: 'absolute', top: spacing.md, right: spacing.lg, pointerEvents: 'none'},
 });

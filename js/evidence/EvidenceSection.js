@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {LIMITS} from 'cpd-rules';
-import {Children, useState} from 'react';
+import {Children, useRef, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Banner, DividedList, IconTile, ListRow, SectionHeader, Sheet, Text} from '../components';
+import {useFieldScroller} from '../components/useFieldScrolling';
 import {evidenceStrings} from '../strings/evidence';
 import {spacing} from '../theme';
 import {AddEvidenceTile, EvidenceTile, PickedFileTile} from './EvidenceTiles';
 import {FailedUploadBanner} from './FailedUploadBanner';
-import {useEvidencePicker} from './useEvidencePicker';
 
 const SOURCE_ICONS = {camera: 'camera-outline', photos: 'image-multiple-outline', files: 'folder-outline'};
 /** The width, with its share of the margins, that fits a tile's badge at the default text size. */
-const MIN_COLUMN_WIDTH = 128;
+const MIN_COLUMN_WIDTH = 124;
 
 function SourceSheet({isVisible, onSelect, onDismiss}) {
   return (
@@ -35,6 +35,17 @@ function SourceSheet({isVisible, onSelect, onDismiss}) {
   );
 }
 
+/** Scrolls into view, since the add tile can be several rows below it. */
+function PickerProblemBanner(props) {
+  const viewRef = useRef(null);
+  const scroller = useFieldScroller();
+  return (
+    <View ref={viewRef} collapsable={false} onLayout={() => scroller.scrollToField(viewRef.current)}>
+      <Banner {...props} />
+    </View>
+  );
+}
+
 function TileGrid({children}) {
   const {width, fontScale} = useWindowDimensions();
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
@@ -50,21 +61,20 @@ function TileGrid({children}) {
 
 /**
  * The evidence of `activity` (undefined before it is first saved), followed by a form's unsaved `pickedFiles`.
- * `onPick(files)` receives newly picked files that are within the limits.
+ * `picker` is the result of `useEvidencePicker`.
  */
-export function EvidenceSection({activity, pickedFiles = [], onPick, onRemovePickedFile}) {
+export function EvidenceSection({activity, pickedFiles = [], picker, onRemovePickedFile}) {
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const evidence = activity?.evidence ?? [];
-  const fileCount = evidence.length + pickedFiles.length;
+  const {fileCount, pickFrom, isPicking, problem, dismissProblem} = picker;
   const isFull = fileCount >= LIMITS.evidenceFilesPerActivity;
-  const {pickFrom, isPicking, problem, dismissProblem} = useEvidencePicker({fileCount, onPick});
   const addTileProps = {isBusy: isPicking, onPress: () => setIsSheetOpen(true)};
 
   return (
     <View style={styles.section}>
       <SectionHeader title={evidenceStrings.title} detail={evidenceStrings.count(fileCount)} />
-      {problem && <Banner {...problem} onDismiss={dismissProblem} />}
+      {problem && <PickerProblemBanner {...problem} onDismiss={dismissProblem} />}
       {evidence
         .filter(item => item.uploadState === 'failed')
         .map(item => (

@@ -112,8 +112,10 @@ const useStyles = createStylesHook(({colors}) => ({
   tile: {
     flexGrow: 1,
     gap: 6,
-    padding: spacing.sm,
+    padding: 7,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
     boxShadow: `0 2px 10px ${colors.shadow}`,
   },

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {Button, Header, IconButton, Screen, Text} from '../components';
 import {evidenceStrings} from '../strings/evidence';
 import {useActivity} from '../sync';
@@ -70,7 +70,7 @@ export function EvidenceViewerScreen({route: {params}, navigation}) {
           )}
           <Button
             label={viewerStrings.share}
-            icon="share-variant-outline"
+            icon={Platform.OS === 'ios' ? 'export-variant' : 'share-variant-outline'}
             isBusy={isSharing}
             onPress={() => shareEvidence(evidence)}
           />

@@ -9,14 +9,15 @@ import {checkPickedFiles} from './pickedFileChecks';
 import {removeCachedCopies} from './usePickedFiles';
 
 /**
- * Picks files for an activity that has `fileCount` of them, and passes the acceptable ones to `onPick`.
+ * Picks files for `activity`, beside a form's unsaved `pickedFiles`, and passes the acceptable ones to `onPick`.
  * `problem` holds the `Banner` props that explain a refusal or a failure.
  */
-export function useEvidencePicker({fileCount, onPick}) {
+export function useEvidencePicker({activity, pickedFiles = [], onPick}) {
   const {files, permissions, pickers} = useServices();
   const isPickingRef = useRef(false);
   const [isPicking, setIsPicking] = useState(false);
   const [problem, setProblem] = useState(null);
+  const fileCount = (activity?.evidence.length ?? 0) + pickedFiles.length;
 
   function showCameraProblem(status) {
     const settingsAction = {label: commonStrings.openSettings, onPress: () => permissions.openSettings()};
@@ -43,8 +44,8 @@ export function useEvidencePicker({fileCount, onPick}) {
     files: () => pickers.pickDocuments(),
   };
 
-  async function addFiles(pickedFiles) {
-    const {acceptedFiles, refusals} = checkPickedFiles(pickedFiles, fileCount);
+  async function addFiles(newFiles) {
+    const {acceptedFiles, refusals} = checkPickedFiles(newFiles, fileCount);
     const refusedFiles = refusals.map(({file}) => file);
     await removeCachedCopies(files, refusedFiles);
     if (refusals.length > 0) {
@@ -78,5 +79,5 @@ export function useEvidencePicker({fileCount, onPick}) {
     setIsPicking(false);
   }
 
-  return {pickFrom, isPicking, problem, dismissProblem: () => setProblem(null)};
+  return {fileCount, pickFrom, isPicking, problem, dismissProblem: () => setProblem(null)};
 }

@@ -9,11 +9,11 @@ export function useEvidenceRemoval() {
   const confirmAction = useConfirm();
   const showSnackbar = useSnackbar();
   const runAction = useLogbookAction();
-  const {title, message, action, done} = evidenceStrings.removal;
+  const {title, message, confirm, done} = evidenceStrings.removal;
 
   return function requestRemoval({id, fileName}, onRemoved) {
     return runAction(async () => {
-      if (await confirmAction({title, message: message(fileName), confirmLabel: action, isDestructive: true})) {
+      if (await confirmAction({title, message: message(fileName), confirmLabel: confirm, isDestructive: true})) {
         await removeEvidence(id);
         onRemoved?.();
         showSnackbar(done);

@@ -1,5 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useSnackbar} from '../components';
+import {useShareFiles} from '../reports/preview/useShareFiles';
+import {createExportDirectoryPath} from '../reports/preview/useTemporaryPdf';
 import {useServices} from '../services/ServicesContext';
 import {evidenceStrings} from '../strings/evidence';
 import {useLogbook} from '../sync';
@@ -7,7 +9,8 @@ import {getSharedFileName} from './fileTypes';
 
 /** `shareEvidence(evidence)` hands the original file to the share sheet, under a safe version of its own name. */
 export function useEvidenceSharing() {
-  const {files, share} = useServices();
+  const {files} = useServices();
+  const {shareFiles} = useShareFiles();
   const {getEvidencePath} = useLogbook();
   const showSnackbar = useSnackbar();
   const {shareOffline, shareFailed} = evidenceStrings.viewer;
@@ -15,9 +18,9 @@ export function useEvidenceSharing() {
   const {mutate, isPending} = useMutation({
     async mutationFn(evidence) {
       const title = getSharedFileName(evidence);
-      const path = `cache/exports/${evidence.id}/${title}`;
+      const path = `${createExportDirectoryPath()}/${title}`;
       await files.copy(await getEvidencePath(evidence.id), path);
-      await share.shareFiles({paths: [path], mimeType: evidence.mimeType, title});
+      await shareFiles({paths: [path], mimeType: evidence.mimeType, title});
     },
     onError: error => showSnackbar(error.code === 'network_error' ? shareOffline : shareFailed),
     networkMode: 'always',

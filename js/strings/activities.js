@@ -35,15 +35,12 @@ export const activityStrings = {
   },
   noResults: {
     title: 'No matching activities',
-    message: (searchText, filterLabels) =>
-      [
-        searchText ? `Nothing matches “${searchText}”` : 'Nothing matches',
-        searchText && filterLabels.length > 0 && 'in',
-        filterLabels.join(' · '),
-      ]
-        .filter(Boolean)
-        .join(' ')
-        .concat('.'),
+    message: (searchText, filterLabels) => {
+      const subject = searchText ? `“${searchText}”` : 'these filters';
+      return filterLabels.length > 0
+        ? `Nothing matches ${subject}.\n${filterLabels.join(' · ')}`
+        : `Nothing matches ${subject}.`;
+    },
     otherCycles: count => `Show ${formatCount(count, 'match', 'matches')} in other cycles`,
     clear: 'Clear search and filters',
   },

@@ -30,12 +30,14 @@ export const syncProblemStrings = {
     retry: 'Try again',
     discard: 'Discard',
     discardTitle: 'Discard your change?',
+    discardConfirm: 'Discard change',
     discardMessage: 'The last version that was backed up takes its place.',
     discarded: 'Change discarded',
   },
   orphaned: {
     title: 'Deleted on another phone',
-    message: 'This phone had changes that weren’t backed up. Its hours don’t count unless you save it as new.',
+    message:
+      'This phone had changes that weren’t backed up. The activity’s hours don’t count unless you save it as new.',
     saveAsNew: 'Save as new',
     savedAsNew: 'Saved as a new activity',
   },

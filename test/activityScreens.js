@@ -1,0 +1,51 @@
+/** Steps on the activity and evidence screens that several test files share. */
+import {addDays, getCycleForDate, getLocalDate} from 'cpd-rules';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {flushPromises, renderApp} from './renderApp';
+
+export const TODAY = getLocalDate(new Date());
+export const PREVIOUS_CYCLE = getCycleForDate(addDays(getCycleForDate(TODAY).startDate, -1));
+
+export async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await flushPromises();
+}
+
+export const pressButton = name => pressControl('button', name);
+
+export async function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushPromises();
+}
+
+export async function pickDate(services, label, date) {
+  await pressButton(new RegExp(`^${label}:`));
+  act(() => services.datePicker.confirmDate(date));
+  await flushPromises();
+}
+
+/** Queues `files` in the fake picker and chooses `source` in the "Add evidence" sheet. */
+export async function attachFiles(services, files, source = 'Choose a file') {
+  services.pickers.queueFiles(files);
+  await pressButton('Add evidence');
+  await pressButton(source);
+}
+
+export async function renderActivityList(options) {
+  const app = await renderApp(options);
+  await pressControl('tab', 'Activities');
+  return app;
+}
+
+/** Opens `activity` from the dashboard, so it must be in the current cycle. */
+export async function renderActivityDetail(activity, options) {
+  const app = await renderApp({activities: [activity], ...options});
+  await pressButton(new RegExp(activity.title));
+  return app;
+}
+
+/** Runs a sync, as a reconnection does. */
+export async function reconnect({setOnline}) {
+  await setOnline(false);
+  await setOnline(true);
+}
