@@ -77,6 +77,7 @@ export const authStrings = {
   },
 
   link: {
+    sheetLabel: 'Emailed link',
     opening: {title: 'Opening your link', message: 'This only takes a moment.'},
     failedTitle: 'Couldn’t open your link',
     expiredTitle: 'This link has expired',

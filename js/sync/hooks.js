@@ -6,11 +6,11 @@ import {getUploadProgressTopic} from './logbookView';
 import {SessionContext} from './SessionProvider';
 
 export function useSession() {
-  const {status, signOutReason, session} = useContext(SessionContext);
+  const {status, userId, signOutReason, session} = useContext(SessionContext);
   const {signIn, signOut, eraseDeletedAccount} = session;
   return useMemo(
-    () => ({status, signOutReason, signIn, signOut, eraseDeletedAccount}),
-    [status, signOutReason, signIn, signOut, eraseDeletedAccount],
+    () => ({status, userId, signOutReason, signIn, signOut, eraseDeletedAccount}),
+    [status, userId, signOutReason, signIn, signOut, eraseDeletedAccount],
   );
 }
 
