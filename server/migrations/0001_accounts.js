@@ -43,6 +43,14 @@ export async function up(db) {
       expires_at timestamptz(3) not null
     );
 
+    -- The previous address of a user, kept until the email that tells it of the change is sent.
+    create table email_change_notices (
+      id uuid primary key default gen_random_uuid(),
+      user_id uuid not null references users on delete cascade,
+      previous_email text not null,
+      created_at timestamptz(3) not null
+    );
+
     -- token_hash is null until the email is sent, and user_id is null for a sign-in link.
     create table email_links (
       id uuid primary key default gen_random_uuid(),
@@ -51,6 +59,7 @@ export async function up(db) {
       user_id uuid references users on delete cascade,
       token_hash text unique,
       expires_at timestamptz(3) not null,
+      sent_at timestamptz(3),
       used_at timestamptz(3)
     );
     create index on email_links (user_id);
@@ -61,6 +70,12 @@ export async function up(db) {
       key varchar(255) primary key,
       points integer not null default 0,
       expire bigint
+    );
+
+    -- The job runners that are alive. id is the value that graphile-worker writes to a job's locked_by.
+    create table job_runners (
+      id text primary key,
+      heartbeat_at timestamptz(3) not null
     );
   `.execute(db);
 }

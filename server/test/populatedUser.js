@@ -1,5 +1,6 @@
 import {DEFAULT_REMINDER_SETTINGS} from 'cpd-rules';
 import {signQrPayload} from '../src/scans/qrSignature.js';
+import {enqueueEmailChangeNotice} from '../src/users/emailChangeNotice.js';
 import {buildJpeg} from './fixtures/files.js';
 import {createTestCourse, getCourseTimes} from './testCourse.js';
 import {startTestExport} from './testExport.js';
@@ -29,6 +30,7 @@ export async function createPopulatedUser(context, overrides) {
     signQrPayload({code: 'EVT-8F3K2', courseId, hours, category}, context.config.qrSigningSecret),
   );
 
+  await enqueueEmailChangeNotice(context.dependencies, session.user);
   await client.put('/cv-profile', {summary: 'General dentist'});
   await client.put('/reminders', {
     settings: DEFAULT_REMINDER_SETTINGS,

@@ -92,10 +92,20 @@ function createEmailLinkRepository(store) {
   };
 }
 
+function createEmailChangeNoticeRepository(store) {
+  const notices = store.getTable('emailChangeNotices');
+  return {
+    insertNotice: notice => insertRow(notices, notice),
+    findNotice: noticeId => notices.get(noticeId),
+    deleteNotice: noticeId => notices.delete(noticeId),
+  };
+}
+
 export function createAccountRepositories(store) {
   return {
     users: createUserRepository(store),
     sessions: createSessionRepository(store),
     emailLinks: createEmailLinkRepository(store),
+    emailChangeNotices: createEmailChangeNoticeRepository(store),
   };
 }

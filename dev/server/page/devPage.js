@@ -1,5 +1,6 @@
 import {html} from 'hono/html';
 import QRCode from 'qrcode';
+import {APP_LINK_PATH} from '../../../server/src/links/linkPurposes.js';
 import {LOGO, renderDocument} from '../../../server/src/pages/layout.js';
 import {TEST_ACCOUNTS, TEST_PASSWORD} from '../testAccounts.js';
 
@@ -66,15 +67,19 @@ function renderSwitches(switches) {
   </form>`;
 }
 
-function renderMessage({id, to, subject, receivedAt, link}, previewUrl) {
-  const isAppLink = new URL(link).pathname === '/sign-in';
+function renderLinkButton(link, previewUrl) {
+  const isAppLink = new URL(link).pathname === APP_LINK_PATH;
   const href = isAppLink ? `${previewUrl}/?link=${encodeURIComponent(link)}` : link;
+  return html`<a class="button tonal" href="${href}">${isAppLink ? 'Open in preview' : 'Open link'}</a>`;
+}
+
+function renderMessage({id, to, subject, receivedAt, link}, previewUrl) {
   return html`<li>
     <div>
       <a href="/dev/mailbox/${id}">${subject}</a>
       <small>${to} · ${receivedAt.toLocaleTimeString('en-AU')}</small>
     </div>
-    <a class="button tonal" href="${href}">${isAppLink ? 'Open in preview' : 'Open link'}</a>
+    ${link && renderLinkButton(link, previewUrl)}
   </li>`;
 }
 

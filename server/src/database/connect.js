@@ -3,6 +3,10 @@ import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 20_000;
+// Without a delay of its own, a query waits the system's two hours to find that the database's host has vanished.
+const KEEP_ALIVE_DELAY_MS = 10_000;
+// A server whose host vanishes leaves its transactions open, and their row locks would block the other servers.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 function createTypeParsers() {
   const {DATE, INT8, NUMERIC} = pg.types.builtins;
@@ -34,6 +38,8 @@ export function connectDatabase(databaseUrl, logger) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });
   // A dropped connection emits 'error' on its client, and also on the pool when idle. Unhandled, either ends the process.

@@ -1,6 +1,6 @@
 import {HTTPException} from 'hono/http-exception';
-import {isConnectionError} from '../database/errors.js';
 import {ApiError} from './ApiError.js';
+import {isTransientError} from './isTransientError.js';
 
 function toApiError(error) {
   if (error instanceof ApiError) {
@@ -11,7 +11,7 @@ function toApiError(error) {
     const code = error.status === 415 ? 'unsupported_media_type' : 'malformed_request';
     return new ApiError(error.status, code, {message: error.message});
   }
-  return isConnectionError(error) ? new ApiError(503, 'service_unavailable') : new ApiError(500, 'internal_error');
+  return isTransientError(error) ? new ApiError(503, 'service_unavailable') : new ApiError(500, 'internal_error');
 }
 
 function renderJsonError(context, {status, body, headers}) {

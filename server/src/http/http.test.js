@@ -38,6 +38,10 @@ describe('an error response', () => {
 
   it.each([
     ['a refused connection', {code: 'ECONNREFUSED'}],
+    ['an unreachable host', {code: 'EHOSTUNREACH'}],
+    ['a full disk', {code: 'ENOSPC'}],
+    ['a deadlock', {code: '40P01'}],
+    ['a read-only database', {code: '25006'}],
     ['a database restart', {code: '57P01'}],
     ['a dropped connection', {message: 'Connection terminated unexpectedly'}],
   ])('is 503 for %s', async (cause, properties) => {

@@ -17,5 +17,24 @@ export function createJobRepository(db) {
           job_key => ${jobKey}
         )`.execute(db);
     },
+
+    async recordRunnerHeartbeat(runnerId) {
+      await sql`
+        insert into job_runners values (${runnerId}, now())
+        on conflict (id) do update set heartbeat_at = excluded.heartbeat_at`.execute(db);
+    },
+
+    /** Unlocks the jobs of each runner that has neither sent a heartbeat nor locked a job within `timeoutMs`. */
+    async unlockAbandonedJobs(timeoutMs) {
+      const cutoffTime = sql`now() - ${timeoutMs} * interval '1 millisecond'`;
+      await sql`delete from job_runners where heartbeat_at < ${cutoffTime}`.execute(db);
+      await sql`
+        select from graphile_worker.force_unlock_workers(array(
+          select locked_by from graphile_worker.jobs
+          where locked_at is not null and not exists (select from job_runners where job_runners.id = locked_by)
+          group by locked_by
+          having max(locked_at) < ${cutoffTime}
+        ))`.execute(db);
+    },
   };
 }

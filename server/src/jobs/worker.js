@@ -1,5 +1,8 @@
+import {EventEmitter, once} from 'node:events';
 import {parseCronItems, run} from 'graphile-worker';
 import {modules} from '../modules/index.js';
+import {runHeartbeat} from './runnerHeartbeat.js';
+import {waitUnlessAborted} from './waitUnlessAborted.js';
 import {createWorkerLogger} from './workerLogger.js';
 
 const CONCURRENT_JOB_COUNT = 4;
@@ -21,41 +24,55 @@ export function createWorkerOptions(pool, dependencies) {
   };
 }
 
+/** Runs one graphile-worker runner, with its heartbeat, until it fails or `stopRequest` resolves. */
+async function runRunner(pool, dependencies, stopRequest) {
+  const events = new EventEmitter();
+  const heartbeatController = new AbortController();
+  let heartbeat;
+  events.once('pool:create', ({workerPool}) => {
+    heartbeat = runHeartbeat(dependencies, workerPool.id, heartbeatController.signal);
+  });
+  try {
+    const runner = await run({
+      ...createWorkerOptions(pool, dependencies),
+      parsedCronItems: parseCronItems(modules.flatMap(module => module.cronItems ?? [])),
+      concurrency: CONCURRENT_JOB_COUNT,
+      events,
+    });
+    const isStopRequested = await Promise.race([stopRequest.then(() => true), runner.promise.then(() => false)]);
+    if (isStopRequested) {
+      await runner.stop();
+    }
+  } finally {
+    heartbeatController.abort();
+    await heartbeat;
+  }
+}
+
 /**
  * Runs queued and scheduled jobs until `stop`, which waits for those in progress. graphile-worker's runner ends when
  * it loses the database while it records a job's result, so a runner that ends is started again.
  */
 export function startWorker(pool, dependencies) {
-  const options = {
-    ...createWorkerOptions(pool, dependencies),
-    parsedCronItems: parseCronItems(modules.flatMap(module => module.cronItems ?? [])),
-    concurrency: CONCURRENT_JOB_COUNT,
-  };
-  let isStopped = false;
-  let runnerPromise;
-  let restartTimer;
+  const stopController = new AbortController();
+  const {signal} = stopController;
+  const stopRequest = once(signal, 'abort');
 
-  function scheduleRestart(error) {
-    if (!isStopped) {
-      dependencies.logger.error({err: error}, 'job runner ended; restarting');
-      runnerPromise = null;
-      restartTimer = setTimeout(startRunner, RESTART_DELAY_MS);
+  async function runUntilStopped() {
+    while (!signal.aborted) {
+      const [{reason}] = await Promise.allSettled([runRunner(pool, dependencies, stopRequest)]);
+      if (!signal.aborted) {
+        dependencies.logger.error({err: reason}, 'job runner ended; restarting');
+        await waitUnlessAborted(RESTART_DELAY_MS, signal);
+      }
     }
   }
 
-  function startRunner() {
-    runnerPromise = run(options);
-    runnerPromise.then(runner => runner.promise).then(scheduleRestart, scheduleRestart);
-  }
-
-  startRunner();
+  const completion = runUntilStopped();
   return {
-    async stop() {
-      isStopped = true;
-      clearTimeout(restartTimer);
-      await runnerPromise
-        ?.then(runner => runner.stop())
-        .catch(error => dependencies.logger.warn({err: error}, 'job runner had ended before the shutdown'));
+    stop() {
+      stopController.abort();
+      return completion;
     },
   };
 }

@@ -1,31 +1,34 @@
 import {generateToken, hashToken} from '../auth/tokens.js';
 import {addMilliseconds} from '../clock.js';
+import {enqueueMailJob} from '../mail/enqueueMailJob.js';
 import {renderLinkEmail} from '../mail/linkEmail.js';
 import {LINK_PURPOSES} from './linkPurposes.js';
 
-export const SEND_LINK_TASK = 'send_link_email';
-// graphile-worker's backoff spreads these attempts over about three and a half hours.
-const MAX_SEND_ATTEMPTS = 10;
+export const SEND_LINK_TASK = 'sendLinkEmail';
 
 function getExpiryTime(clock, purpose) {
   return addMilliseconds(clock.now(), LINK_PURPOSES[purpose].lifetimeMs);
 }
 
 /** Call it in a transaction. The link has no token until the job sends it, so no job holds a usable one. */
-export async function enqueueLinkEmail({repositories, clock}, {purpose, email, userId = null}) {
+export async function enqueueLinkEmail(transaction, {purpose, email, userId = null}) {
+  const {repositories, clock} = transaction;
   const link = await repositories.emailLinks.insertLink({
     purpose,
     email,
     userId,
     expiresAt: getExpiryTime(clock, purpose),
   });
-  await repositories.jobs.enqueueJob(SEND_LINK_TASK, {linkId: link.id}, {maxAttempts: MAX_SEND_ATTEMPTS});
+  await enqueueMailJob(transaction, SEND_LINK_TASK, {linkId: link.id});
 }
 
-/** Each attempt generates a new token and restarts the link's lifetime. */
+/**
+ * Each attempt generates a new token and restarts the link's lifetime. A job whose completion was not recorded runs
+ * again, and `sentAt` keeps it from replacing a link that is already in the inbox.
+ */
 export async function sendLinkEmail({repositories, mailer, config, clock}, {linkId}) {
   const link = await repositories.emailLinks.findLink(linkId);
-  if (!link) {
+  if (!link || link.sentAt) {
     return;
   }
   const token = generateToken();
@@ -34,5 +37,6 @@ export async function sendLinkEmail({repositories, mailer, config, clock}, {link
     const {path, lifetimeMs} = LINK_PURPOSES[link.purpose];
     const url = `${config.publicUrl}${path}?token=${token}`;
     await mailer.sendMail(renderLinkEmail({purpose: link.purpose, email: link.email, url, lifetimeMs}));
+    await repositories.emailLinks.updateUnusedLink(linkId, {sentAt: clock.now()});
   }
 }

@@ -15,7 +15,7 @@ const context = setUpTestContext({
 });
 
 beforeEach(async () => {
-  smtpServer.isRefusing = false;
+  smtpServer.fault = null;
   await context.runJobs();
   smtpServer.messages.length = 0;
 });
@@ -46,9 +46,9 @@ describe('a link email', () => {
   });
 });
 
-describe('while the relay refuses mail', () => {
+describe.each(['refused_connection', 'refused_recipient'])('while the relay has the fault %s', fault => {
   beforeEach(() => {
-    smtpServer.isRefusing = true;
+    smtpServer.fault = fault;
   });
 
   it('sign-up succeeds', async () => {
@@ -61,7 +61,7 @@ describe('while the relay refuses mail', () => {
   it('the email is retried, and its link is valid from the time of delivery', async () => {
     await requestLink(generateEmail());
     context.clock.advanceTime(HOUR_MS);
-    smtpServer.isRefusing = false;
+    smtpServer.fault = null;
 
     await context.runJobs();
 
@@ -80,7 +80,7 @@ describe('while the relay refuses mail', () => {
   it('a queued email is dropped when its account is deleted', async () => {
     const {client} = await signUpTestUser(context);
     await client.delete('/me');
-    smtpServer.isRefusing = false;
+    smtpServer.fault = null;
 
     await context.runJobs();
 

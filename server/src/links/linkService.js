@@ -2,6 +2,7 @@ import {enforceRateLimit, RATE_LIMITS} from '../auth/rateLimits.js';
 import {startSession} from '../auth/sessionService.js';
 import {hashToken} from '../auth/tokens.js';
 import {ApiError} from '../http/ApiError.js';
+import {enqueueEmailChangeNotice} from '../users/emailChangeNotice.js';
 import {setUserEmail} from '../users/setUserEmail.js';
 import {enqueueLinkEmail} from './linkDelivery.js';
 import {APP_LINK_PURPOSES} from './linkPurposes.js';
@@ -76,6 +77,7 @@ export function verifyLink(dependencies, token, signedInUserId) {
     if (link.purpose === 'change_email') {
       await setUserEmail(transaction, user, {email: link.email, emailConfirmed: true});
       await repositories.emailLinks.deleteUnusedLinks(user.id, 'change_email');
+      await enqueueEmailChangeNotice(transaction, user);
     } else if (!user.emailConfirmed) {
       await confirmEmail(transaction, user, user.id === signedInUserId);
     }

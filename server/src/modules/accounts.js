@@ -4,6 +4,8 @@ import {createSessionRepository} from '../auth/sessionRepository.js';
 import {createEmailLinkRepository} from '../links/emailLinkRepository.js';
 import {SEND_LINK_TASK, sendLinkEmail} from '../links/linkDelivery.js';
 import {createLinkRoutes} from '../links/linkRoutes.js';
+import {SEND_NOTICE_TASK, sendEmailChangeNotice} from '../users/emailChangeNotice.js';
+import {createEmailChangeNoticeRepository} from '../users/emailChangeNoticeRepository.js';
 import {createUserRepository} from '../users/userRepository.js';
 import {createUserRoutes} from '../users/userRoutes.js';
 
@@ -17,6 +19,7 @@ export function createAccountsModule(userDataModules) {
       users: createUserRepository(db),
       sessions: createSessionRepository(db),
       emailLinks: createEmailLinkRepository(db),
+      emailChangeNotices: createEmailChangeNoticeRepository(db),
     }),
     createRoutes: dependencies => [
       ...createAuthRoutes(dependencies),
@@ -25,6 +28,7 @@ export function createAccountsModule(userDataModules) {
     ],
     createTasks: dependencies => ({
       [SEND_LINK_TASK]: payload => sendLinkEmail(dependencies, payload),
+      [SEND_NOTICE_TASK]: payload => sendEmailChangeNotice(dependencies, payload),
       [CLEANUP_TASK]: () => deleteExpiredCredentials(dependencies),
     }),
     cronItems: [{task: CLEANUP_TASK, match: '17 * * * *', options: {maxAttempts: 3}}],

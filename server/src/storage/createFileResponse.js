@@ -1,9 +1,24 @@
 import {Readable} from 'node:stream';
 import contentDisposition from 'content-disposition';
+import {createNotFoundError} from '../http/ApiError.js';
+import {isMissingFileError} from './isMissingFileError.js';
+
+/** A file is missing when its record was deleted a moment ago, or when storage has lost it. */
+async function openStoredFile({storage, logger}, fileKey) {
+  try {
+    return await storage.openFile(fileKey);
+  } catch (error) {
+    if (!isMissingFileError(error)) {
+      throw error;
+    }
+    logger.error({fileKey}, 'stored file is missing');
+    throw createNotFoundError();
+  }
+}
 
 /** Streams the stored file `fileKey` as a download that no browser renders and no cache keeps. */
-export async function createFileResponse({storage}, request, {fileKey, fileName, mimeType}) {
-  const {stream, sizeBytes} = await storage.openFile(fileKey);
+export async function createFileResponse(dependencies, request, {fileKey, fileName, mimeType}) {
+  const {stream, sizeBytes} = await openStoredFile(dependencies, fileKey);
   const headers = {
     'Content-Type': mimeType,
     'Content-Length': String(sizeBytes),

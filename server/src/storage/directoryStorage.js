@@ -1,5 +1,7 @@
-import {copyFile, mkdir, open, rm} from 'node:fs/promises';
+import {access, copyFile, mkdir, open, rm} from 'node:fs/promises';
 import path from 'node:path';
+
+const DIRECTORY_OPTIONS = {recursive: true, mode: 0o700};
 
 async function flushToDisk(filePath) {
   const fileHandle = await open(filePath, 'r+');
@@ -10,24 +12,34 @@ async function flushToDisk(filePath) {
   }
 }
 
-/** @returns {import('./createStorage.js').Storage} */
-export function createDirectoryStorage(directory) {
+/** @returns {Promise<import('./createStorage.js').Storage>} */
+export async function createDirectoryStorage(directory) {
+  await mkdir(directory, DIRECTORY_OPTIONS);
+
+  /** With its volume unmounted, every file would count as missing or deleted, and new ones would go to another disk. */
+  async function resolveKey(key) {
+    await access(directory).catch(cause => {
+      throw new Error(`directory ${directory} is not accessible`, {cause});
+    });
+    return path.join(directory, key);
+  }
+
   return {
     async putFile(key, sourcePath) {
-      const targetPath = path.join(directory, key);
-      await mkdir(path.dirname(targetPath), {recursive: true, mode: 0o700});
+      const targetPath = await resolveKey(key);
+      await mkdir(path.dirname(targetPath), DIRECTORY_OPTIONS);
       await copyFile(sourcePath, targetPath);
       await flushToDisk(targetPath);
     },
 
     async openFile(key) {
-      const fileHandle = await open(path.join(directory, key));
+      const fileHandle = await open(await resolveKey(key));
       const {size} = await fileHandle.stat();
       return {stream: fileHandle.createReadStream(), sizeBytes: size};
     },
 
     async deleteFile(key) {
-      await rm(path.join(directory, key), {force: true});
+      await rm(await resolveKey(key), {force: true});
     },
   };
 }

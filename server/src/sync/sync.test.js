@@ -141,6 +141,16 @@ describe('GET /sync', () => {
     expect(listActivityIds([page, await pullPage(page.cursor)])).toEqual([earlierActivity.id, laterActivity.id]);
   });
 
+  it('has more to send when an unsent activity changes after authentication', async () => {
+    const activity = await createTestActivity(client);
+    const authenticatedUser = await context.repositories.users.findUser(user.id);
+    await client.put(`/activities/${activity.id}`, {...activity, hours: 3, updatedAt: getTimestamp(0)});
+
+    const page = await pullChanges(context.dependencies, authenticatedUser, 0);
+
+    expect(page).toMatchObject({activities: [], hasMore: true});
+  });
+
   it('sends everything, with the real cursor, to a client that is ahead of the server', async () => {
     const activity = await createTestActivity(client);
 

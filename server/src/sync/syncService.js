@@ -14,7 +14,7 @@ async function getChangedCvProfile(dependencies, userId, isInPage, changedIds) {
 
 /**
  * Returns the changes whose version is above `afterVersion`. A page never passes `user.syncVersion`, which was read
- * first: every version up to it has committed, and a row that changes meanwhile moves past it, into the next pull.
+ * first: every version up to it has committed, and a row that changes meanwhile moves past it, into the next page.
  */
 async function readPage(dependencies, user, afterVersion) {
   const {repositories} = dependencies;
@@ -29,7 +29,7 @@ async function readPage(dependencies, user, afterVersion) {
   const reminders = await getReminders(dependencies, user.id);
   return {
     cursor,
-    hasMore: cursor < user.syncVersion,
+    hasMore: cursor < Math.max(user.syncVersion, ...versions),
     activities: activities.filter(isInPage),
     deletedActivityIds: tombstones.filter(isInPage).map(tombstone => tombstone.id),
     cvProfile: await getChangedCvProfile(dependencies, user.id, isInPage, changedIds),

@@ -1,4 +1,5 @@
 import {describe, expect, it} from 'vitest';
+import {listTablesContaining} from '../../test/databaseContents.js';
 import {
   getOutcome,
   logIn,
@@ -100,6 +101,47 @@ describe('changing a confirmed email', () => {
     await createTestUser(context, {email: newEmail});
 
     expect(getOutcome(await verifyToken(client, token))).toEqual(EMAIL_TAKEN);
+  });
+});
+
+describe('the notice of an email change', () => {
+  async function listNotices(email) {
+    await context.runJobs();
+    return context.sentMail.filter(({to, subject}) => to === email && subject === 'Your Cuspid email has changed');
+  }
+
+  it('goes to the previous email once the change is confirmed', async () => {
+    const {client, email, token} = await startEmailChange();
+
+    await verifyToken(client, token);
+
+    expect(await listNotices(email)).toHaveLength(1);
+  });
+
+  it('does not reveal the new email', async () => {
+    const {client, email, newEmail, token} = await startEmailChange();
+
+    await verifyToken(client, token);
+
+    const [{text, html}] = await listNotices(email);
+    expect(text + html).not.toContain(newEmail);
+  });
+
+  it('leaves the previous email in no table once it is sent', async () => {
+    const {client, email, token} = await startEmailChange();
+
+    await verifyToken(client, token);
+    await context.runJobs();
+
+    expect(await listTablesContaining(context.pool, [email])).toEqual([]);
+  });
+
+  it('is not sent to a mistyped email that was never confirmed', async () => {
+    const {client, email} = await signUpTestUser(context);
+
+    await client.put('/me/email', {email: generateEmail()});
+
+    expect(await listNotices(email)).toEqual([]);
   });
 });
 

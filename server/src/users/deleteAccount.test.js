@@ -1,7 +1,7 @@
-import {readdir} from 'node:fs/promises';
 import {describe, expect, it, vi} from 'vitest';
 import {listTablesContaining, readAllTables} from '../../test/databaseContents.js';
 import {createPopulatedUser} from '../../test/populatedUser.js';
+import {listStoredFiles} from '../../test/storedFiles.js';
 import {getOutcome} from '../../test/testAccount.js';
 import {setUpTestContext} from '../../test/testContext.js';
 import {createTestUser, signInTestUser} from '../../test/testUser.js';
@@ -9,11 +9,6 @@ import {DELETED_TOKEN_RETENTION_MS} from './deletionService.js';
 
 const context = setUpTestContext();
 const ACCOUNT_DELETED = {status: 401, error: 'account_deleted'};
-
-async function listStoredFiles() {
-  const entries = await readdir(context.config.storage.directory, {recursive: true, withFileTypes: true});
-  return entries.filter(entry => entry.isFile()).map(entry => entry.name);
-}
 
 async function listRowsOfUser(user) {
   return Object.values(await readAllTables(context.pool))
@@ -59,13 +54,13 @@ describe('DELETE /me', () => {
 
   it('deletes the user’s stored files', async () => {
     await context.runJobs();
-    const otherFiles = await listStoredFiles();
+    const otherFiles = await listStoredFiles(context);
     const {client} = await createPopulatedUser(context);
 
     await client.delete('/me');
     await context.runJobs();
 
-    expect(await listStoredFiles()).toEqual(otherFiles);
+    expect(await listStoredFiles(context)).toEqual(otherFiles);
   });
 
   it('frees the user’s booked seat', async () => {
