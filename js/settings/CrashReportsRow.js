@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
-import {SwitchRow, useSnackbar} from '../components';
+import {useSnackbar} from '../components';
+import {SwitchRow} from '../components/SwitchRow';
 import {useServices} from '../services/ServicesContext';
 import {settingsStrings} from '../strings/settings';
 
