@@ -42,8 +42,8 @@ function startServerProcess({name, args, env, readyUrl, stdout = 'inherit'}) {
     }
   }
 
-  async function stop() {
-    child.kill();
+  async function stop(signal = 'SIGTERM') {
+    child.kill(signal);
     await exited;
   }
 

@@ -7,20 +7,31 @@ import {dropDatabase, getSiblingDatabaseUrl} from '../../server/src/database/adm
 
 const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/cuspid';
 
-/** Runs the real API on a new PostgreSQL database for the tests of one file. `server.url` is set before they start. */
+/**
+ * Runs the real API on a new PostgreSQL database for the tests of one file. `url` and `storageDirectory` are set before
+ * they start. After `kill`, `start` runs it again on the same port and data.
+ */
 export function setUpApiServer() {
   const databaseUrl = getSiblingDatabaseUrl(DATABASE_URL, `cuspid_sync_${randomUUID().slice(0, 8)}`);
-  const server = {url: null};
+  let apiPort;
   let dataDirectory;
   let apiProcess;
 
+  const server = {
+    databaseUrl,
+    start() {
+      const env = {DATABASE_URL: databaseUrl, DATA_DIRECTORY: dataDirectory};
+      apiProcess = startApi({apiPort, previewPort: apiPort, env, stdout: 'ignore'});
+      return apiProcess.waitUntilReady();
+    },
+    kill: () => apiProcess.stop('SIGKILL'),
+  };
+
   beforeAll(async () => {
-    const apiPort = await probePort(0);
+    apiPort = await probePort(0);
     dataDirectory = await mkdtemp(path.join(tmpdir(), 'cuspid-sync-'));
-    const env = {DATABASE_URL: databaseUrl, DATA_DIRECTORY: dataDirectory};
-    apiProcess = startApi({apiPort, previewPort: apiPort, env, stdout: 'ignore'});
-    await apiProcess.waitUntilReady();
-    server.url = getLoopbackUrl(apiPort);
+    Object.assign(server, {url: getLoopbackUrl(apiPort), storageDirectory: path.join(dataDirectory, 'files')});
+    await server.start();
   });
 
   afterAll(async () => {

@@ -1,3 +1,4 @@
+import {EventEmitter, once} from 'node:events';
 import axios from 'axios';
 import {rejectOnAbort} from '../fakeApi/replies';
 
@@ -9,6 +10,7 @@ export function createFaultyNetwork({baseURL, isOnline}) {
   const faults = [];
   const pendingResponses = [];
   const acceptedPayloads = new Set();
+  const statusEvents = new EventEmitter();
 
   async function sendRequest(config) {
     const isMultipart = config.data instanceof FormData;
@@ -17,6 +19,7 @@ export function createFaultyNetwork({baseURL, isOnline}) {
       headers: config.headers.concat(isMultipart ? {'Content-Type': false} : {}).toJSON(),
       body: config.data,
     });
+    statusEvents.emit(String(response.status));
     if (response.ok && config.data) {
       acceptedPayloads.add(isMultipart ? config.data.get('fileName') : JSON.parse(config.data).notes);
     }
@@ -46,6 +49,8 @@ export function createFaultyNetwork({baseURL, isOnline}) {
     clearFaults: () => faults.splice(0),
     /** Resolves when the server has answered every request sent so far. */
     waitForResponses: () => Promise.allSettled(pendingResponses),
+    /** Resolves at the server's next response with this status. */
+    waitForStatus: status => once(statusEvents, String(status)),
     /** Whether the server has accepted a request that carried these notes, or a file of this name. */
     hasDelivered: payload => acceptedPayloads.has(payload),
   };
