@@ -1,5 +1,6 @@
 import {calculateLoggedHours, isActivityInRange, listCycles} from 'cpd-rules';
 import {Banner, DropdownChip, IconTile, ListCard, ListRow, Screen, SectionHeader, TabHeader} from '../components';
+import {isEligibleForCv} from '../cv/cvActivities';
 import {useCycleProgress} from '../dashboard/useCycleProgress';
 import {useToday} from '../services/useToday';
 import {formatCycleYears} from '../strings/format';
@@ -15,7 +16,7 @@ export function ReportsScreen({navigation, route}) {
   const {hasPulled} = useSyncStatus();
   const today = useToday();
   const {cycle, progress} = useCycleProgress(route.params?.cycleStartDate);
-  const cvActivityCount = activities.filter(activity => activity.verified || activity.evidence.length > 0).length;
+  const cvActivityCount = activities.filter(isEligibleForCv).length;
 
   const header = (
     <TabHeader title={strings.title}>

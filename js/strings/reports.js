@@ -134,7 +134,7 @@ export const reportStrings = {
     title: cycle => `CPD summary ${formatCycleYears(cycle)}`,
     notPulledTitle: 'Your logbook is still downloading',
     notPulledMessage:
-      'A summary made now could be missing activities. Connect once so this phone has them all. After that, exports work offline.',
+      'A PDF made now could be missing activities. Connect once so this phone has them all. After that, exports work offline.',
     notSynced: lastSyncedAt =>
       `Includes everything on this phone, but no changes made on another since ${formatRecentInstant(lastSyncedAt)}.`,
     syncFindings: syncFindings => syncFindings.map(finding => `${findings[finding.kind](finding).title}.`).join(' '),

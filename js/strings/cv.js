@@ -1,0 +1,71 @@
+import moment from 'moment';
+import {formatActivityCount, formatCount, formatHours, formatLongDate, formatNumber} from './format';
+
+const formatTotals = (activityCount, hours) => `${formatActivityCount(activityCount)} · ${formatHours(hours)}`;
+
+export const cvStrings = {
+  title: 'Your CV',
+  preview: 'Preview CV',
+  formatTotals,
+  editProfile: 'Edit profile',
+  summary: {
+    label: 'Professional summary',
+    placeholder: 'Your experience, clinical interests and the role you’re looking for',
+    hint: 'Saved as you type.',
+  },
+  qualifications: {
+    title: 'Qualifications',
+    add: 'Add a qualification',
+    edit: 'Edit qualification',
+    reorder: 'Reorder',
+    finishReordering: 'Done',
+    moveUp: qualification => `Move up: ${qualification}`,
+    moveDown: qualification => `Move down: ${qualification}`,
+    moved: (position, count) => `Moved to position ${position} of ${count}`,
+    label: 'Qualification',
+    hint: 'For example: Bachelor of Dental Surgery, University of Adelaide, 2016',
+    required: 'Enter the qualification.',
+    duplicate: 'That qualification is already on your CV.',
+    limitReached: limit => `A CV holds up to ${limit} qualifications. Remove one to add another.`,
+    remove: 'Remove qualification',
+    removeDialog: qualification => ({
+      title: 'Remove this qualification?',
+      message: `“${qualification}” will no longer be on your CV.`,
+      confirmLabel: 'Remove',
+    }),
+  },
+  activities: {
+    title: 'CPD activities',
+    choose: 'Choose activities',
+    rule: 'A CV lists only activities that are verified or have evidence.',
+    noneChosen: 'No activities chosen yet',
+    available: count => `${formatActivityCount(count)} can go on your CV.`,
+    includeAll: count => (count === 1 ? 'Include it' : `Include all ${formatNumber(count)}`),
+    noneEligible: 'Nothing to list yet',
+    review: 'Review activities',
+    logActivity: 'Add an activity',
+    chosenCount: (chosenCount, eligibleCount) =>
+      `${formatNumber(chosenCount)} of ${formatNumber(eligibleCount)} chosen`,
+    selectAll: 'Select all',
+    clearAll: 'Clear all',
+    searchPlaceholder: 'Search title or provider',
+    noResultsTitle: 'No matching activities',
+    noResultsMessage: searchText => `Nothing in your logbook matches “${searchText}”.`,
+    reasons: {no_evidence: 'No evidence', upload_failed: 'Evidence didn’t upload'},
+    fixes: {no_evidence: 'Add evidence', upload_failed: 'Review evidence'},
+  },
+  document: {
+    title: fullName => `${fullName}: curriculum vitae`,
+    footer: today => `Curriculum vitae, ${moment.utc(today).format('MMMM YYYY')}`,
+    registrationNo: 'Ahpra registration',
+    registrationExpiry: 'Registered until',
+    formatDate: formatLongDate,
+    email: 'Email',
+    summary: 'Summary',
+    qualifications: 'Qualifications',
+    cpd: 'Continuing professional development',
+    totals: (activityCount, hours) => `${formatCount(hours, 'hour')} in ${formatActivityCount(activityCount)}`,
+    yearHours: hours => formatCount(hours, 'hour'),
+    verified: 'Verified attendance',
+  },
+};
