@@ -1,22 +1,11 @@
 /** Steps on the activity and evidence screens that several test files share. */
 import {addDays, getCycleForDate, getLocalDate} from 'cpd-rules';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act} from '@testing-library/react-native';
 import {flushPromises, renderApp} from './renderApp';
+import {pressButton} from './userActions';
 
 export const TODAY = getLocalDate(new Date());
 export const PREVIOUS_CYCLE = getCycleForDate(addDays(getCycleForDate(TODAY).startDate, -1));
-
-export async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await flushPromises();
-}
-
-export const pressButton = name => pressControl('button', name);
-
-export async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushPromises();
-}
 
 export async function pickDate(services, label, date) {
   await pressButton(new RegExp(`^${label}:`));
@@ -33,7 +22,7 @@ export async function attachFiles(services, files, source = 'Choose a file') {
 
 export async function renderActivityList(options) {
   const app = await renderApp(options);
-  await pressControl('tab', 'Activities');
+  await pressButton('Activities', 'tab');
   return app;
 }
 

@@ -18,7 +18,13 @@ async function buildLogbook(page) {
   const certificate = await buildCertificatePdf();
   return [
     {title: 'Rotary endodontics hands-on', providerName: 'Harbour Dental Institute', hours: 6.5, files: [certificate]},
-    {title: 'Infection prevention update', type: 'webinar', endDate: getDate(-1), files: [certificate]},
+    {
+      title: 'Infection prevention update',
+      providerName: '',
+      type: 'webinar',
+      endDate: getDate(-1),
+      files: [certificate],
+    },
     {
       title: 'Leading a practice team',
       providerName: 'Banksia Study Club',
@@ -62,6 +68,10 @@ test('list', async ({page, phone, api, capture}) => {
 
   await page.getByRole('searchbox').fill('endodontics');
   await capture('list-no-results');
+
+  await page.getByRole('tab', {name: 'Reports'}).click();
+  await page.getByRole('button', {name: 'have no provider'}).click();
+  await capture('list-selection');
 });
 
 test('empty list', async ({page, phone, api, capture}) => {
@@ -174,13 +184,20 @@ test('sync problems', async ({page, phone, api, capture}) => {
   await capture('detail-deleted-elsewhere');
 });
 
-test('activity deleted while its form is open', async ({page, phone, api, capture}) => {
+test('activity changed and deleted while its form is open', async ({page, phone, api, capture}) => {
   const user = await api.createUser({activities: [CONFERENCE]});
   await phone.openApp({user});
   await openActivity(page, CONFERENCE.title);
   await pressButton(page, 'Edit activity');
 
-  await api.request('DELETE', `/activities/${user.activities[0].id}`, {user});
+  const [activity] = user.activities;
+  const data = {...activity, hours: 12, updatedAt: new Date().toISOString()};
+  await api.request('PUT', `/activities/${activity.id}`, {user, data});
+  await phone.resumeApp();
+  await expect(page.getByText('was just changed on another phone')).toBeVisible();
+  await capture('form-changed-elsewhere');
+
+  await api.request('DELETE', `/activities/${activity.id}`, {user});
   await phone.resumeApp();
   await expect(page.getByRole('button', {name: 'Save as new'})).toBeVisible();
   await capture('form-deleted-elsewhere');

@@ -2,7 +2,16 @@ import {useScrollToTop} from '@react-navigation/native';
 import {sumHours} from 'cpd-rules';
 import {useCallback, useEffect, useRef} from 'react';
 import {FlatList, View} from 'react-native';
-import {IconButton, PullToRefresh, Screen, SearchBar, TabHeader, Text, useSnackbar} from '../components';
+import {
+  IconButton,
+  PullToRefresh,
+  Screen,
+  SearchBar,
+  TabHeader,
+  Text,
+  useSnackbar,
+  useSnackbarHeight,
+} from '../components';
 import {activityStrings} from '../strings/activities';
 import {commonStrings} from '../strings/common';
 import {useActivities, useLogbook, useSyncStatus} from '../sync';
@@ -19,6 +28,7 @@ const RENDERED_WINDOW_SIZE = 5;
 export function ActivitiesScreen({navigation}) {
   const styles = useStyles();
   const showSnackbar = useSnackbar();
+  const snackbarHeight = useSnackbarHeight();
   const {sync} = useLogbook();
   const {hasPulled} = useSyncStatus();
   const hasActivities = useActivities().length > 0;
@@ -89,7 +99,7 @@ export function ActivitiesScreen({navigation}) {
           color="onPrimary"
           containerColor="primary"
           onPress={() => navigation.navigate('ActivityForm')}
-          style={styles.addButton}
+          style={[styles.addButton, snackbarHeight > 0 && {marginBottom: snackbarHeight + spacing.lg}]}
         />
       )}
     </Screen>

@@ -1,15 +1,9 @@
 import {act, screen, within} from '@testing-library/react-native';
 import {getCycleForDate} from 'cpd-rules';
-import {
-  pressButton,
-  pressControl,
-  PREVIOUS_CYCLE,
-  renderActivityList,
-  TODAY,
-  typeText,
-} from '../../test/activityScreens';
+import {PREVIOUS_CYCLE, renderActivityList, TODAY} from '../../test/activityScreens';
 import {buildActivity, buildEvidence} from '../../test/builders';
 import {renderApp} from '../../test/renderApp';
+import {enterText, pressButton} from '../../test/userActions';
 import {formatCycleYears} from '../strings/format';
 
 const SEARCH_LABEL = 'Search title or provider';
@@ -37,7 +31,7 @@ function listTitles() {
 
 async function selectFilter(name, option) {
   await pressButton(name);
-  await pressControl('radio', option);
+  await pressButton(option, 'radio');
 }
 
 function refreshList() {
@@ -87,7 +81,7 @@ describe('search', () => {
   test('matches the provider, ignoring case and accents', async () => {
     await renderActivityList({activities: ACTIVITIES});
 
-    await typeText(SEARCH_LABEL, 'CAFE');
+    await enterText(SEARCH_LABEL, 'CAFE');
 
     expect(listTitles()).toEqual(['endodontics']);
   });
@@ -96,7 +90,7 @@ describe('search', () => {
     await renderActivityList({activities: ACTIVITIES});
     await selectFilter('Category', 'Non-clinical');
 
-    await typeText(SEARCH_LABEL, 'veneers');
+    await enterText(SEARCH_LABEL, 'veneers');
     expect(screen.getByText(/^Nothing matches “veneers”\.\s.* · Non-clinical$/)).toBeOnTheScreen();
     await pressButton('Clear search and filters');
 
@@ -106,7 +100,7 @@ describe('search', () => {
   test('offers matches in other cycles', async () => {
     await renderActivityList({activities: ACTIVITIES});
 
-    await typeText(SEARCH_LABEL, 'implants');
+    await enterText(SEARCH_LABEL, 'implants');
     await pressButton('Show 1 match in other cycles');
 
     expect(listTitles()).toEqual(['implants']);
@@ -116,7 +110,7 @@ describe('search', () => {
     const activities = Array.from({length: 2000}, (_, index) => buildActivity({title: `Course: ${index}`}));
     await renderActivityList({activities});
 
-    await typeText(SEARCH_LABEL, 'course');
+    await enterText(SEARCH_LABEL, 'course');
 
     expect(screen.getByText('2,000 activities · 4,000 h')).toBeOnTheScreen();
     expect(listTitles().length).toBeLessThan(50);
@@ -131,7 +125,7 @@ describe('links from the audit check', () => {
   ];
 
   async function openFinding(name) {
-    await pressControl('tab', 'Reports');
+    await pressButton('Reports', 'tab');
     await pressButton(name);
   }
 
@@ -150,7 +144,7 @@ describe('links from the audit check', () => {
     await renderApp({activities});
     await openFinding(/have no evidence/);
     await selectFilter('Evidence: Without evidence', 'With evidence');
-    await typeText(SEARCH_LABEL, 'complete');
+    await enterText(SEARCH_LABEL, 'complete');
 
     await openFinding(/have no evidence/);
 
@@ -162,8 +156,8 @@ describe('links from the audit check', () => {
     await openFinding(/have no provider/);
     await pressButton('Show all');
 
-    await pressControl('tab', 'Dashboard');
-    await pressControl('tab', 'Activities');
+    await pressButton('Dashboard', 'tab');
+    await pressButton('Activities', 'tab');
 
     expect(listTitles()).toHaveLength(3);
   });

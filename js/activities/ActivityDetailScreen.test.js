@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton, reconnect, renderActivityDetail} from '../../test/activityScreens';
+import {reconnect, renderActivityDetail} from '../../test/activityScreens';
 import {buildActivity, buildEvidence} from '../../test/builders';
+import {pressButton} from '../../test/userActions';
 import {commonStrings} from '../strings/common';
 import {formatDate} from '../strings/format';
 

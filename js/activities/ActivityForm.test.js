@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {addDays} from 'cpd-rules';
-import {pressButton, pressControl, reconnect, renderActivityDetail, TODAY, typeText} from '../../test/activityScreens';
+import {reconnect, renderActivityDetail, TODAY} from '../../test/activityScreens';
 import {buildActivity} from '../../test/builders';
+import {enterText, pressButton} from '../../test/userActions';
 
 async function renderEditForm(activity) {
   const app = await renderActivityDetail(activity);
@@ -11,7 +12,7 @@ async function renderEditForm(activity) {
 
 test('saving an edit shows it on the detail screen', async () => {
   await renderEditForm(buildActivity());
-  await typeText('Notes', 'Book the follow-up');
+  await enterText('Notes', 'Book the follow-up');
 
   await pressButton('Save');
 
@@ -21,7 +22,7 @@ test('saving an edit shows it on the detail screen', async () => {
 
 test('an activity dated tomorrow by another time zone stays editable', async () => {
   const {api} = await renderEditForm(buildActivity({endDate: addDays(TODAY, 1)}));
-  await typeText('Notes', 'Logged in Sydney');
+  await enterText('Notes', 'Logged in Sydney');
 
   await pressButton('Save');
 
@@ -30,7 +31,7 @@ test('an activity dated tomorrow by another time zone stays editable', async () 
 
 test('deleting from a changed form closes the form and the detail screen', async () => {
   const {api} = await renderEditForm(buildActivity());
-  await typeText('Notes', 'Unsaved');
+  await enterText('Notes', 'Unsaved');
 
   await pressButton('Delete activity');
   await pressButton('Delete');
@@ -52,7 +53,7 @@ describe('a verified activity', () => {
 
   test('stays verified, without a warning, when its notes change', async () => {
     const {api} = await renderEditForm(activity);
-    await typeText('Notes', 'Good speaker');
+    await enterText('Notes', 'Good speaker');
 
     await pressButton('Save');
 
@@ -61,7 +62,7 @@ describe('a verified activity', () => {
 
   test('loses its badge after the warning about changed hours is confirmed', async () => {
     const {api} = await renderEditForm(activity);
-    await typeText('Hours', '7');
+    await enterText('Hours', '7');
     expect(screen.getByText('Changing this removes the Verified badge.')).toBeOnTheScreen();
 
     await pressButton('Save');
@@ -73,7 +74,7 @@ describe('a verified activity', () => {
 
   test('is not saved when the warning about a changed category is declined', async () => {
     const {api} = await renderEditForm(activity);
-    await pressControl('radio', /^Non-clinical/);
+    await pressButton(/^Non-clinical/, 'radio');
 
     await pressButton('Save');
     await pressButton('Keep editing');
@@ -88,7 +89,7 @@ describe('a sync while the form is open', () => {
 
   async function renderFormWithUnsavedNotes(changeOnServer) {
     const app = await renderEditForm(activity);
-    await typeText('Notes', 'Typed on this phone');
+    await enterText('Notes', 'Typed on this phone');
     changeOnServer(app.api.database);
     await reconnect(app);
     return app;

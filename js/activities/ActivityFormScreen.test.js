@@ -1,16 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {addDays, LIMITS} from 'cpd-rules';
-import {
-  attachFiles,
-  pickDate,
-  pressButton,
-  pressControl,
-  PREVIOUS_CYCLE,
-  TODAY,
-  typeText,
-} from '../../test/activityScreens';
+import {attachFiles, pickDate, PREVIOUS_CYCLE, TODAY} from '../../test/activityScreens';
 import {buildActivity} from '../../test/builders';
 import {flushPromises, renderApp} from '../../test/renderApp';
+import {enterText, pressButton} from '../../test/userActions';
 import {commonStrings} from '../strings/common';
 import {formatCycleYears, formatDate} from '../strings/format';
 
@@ -21,9 +14,9 @@ async function renderForm(options) {
 }
 
 async function fillRequiredFields() {
-  await typeText('Title', 'CPR refresher');
-  await pressControl('radio', /^Clinical/);
-  await typeText('Hours', '2');
+  await enterText('Title', 'CPR refresher');
+  await pressButton(/^Clinical/, 'radio');
+  await enterText('Hours', '2');
 }
 
 async function renderFilledForm(options) {
@@ -36,7 +29,7 @@ const queryFormHeading = () => screen.queryByRole('heading', {name: 'Add activit
 
 test('saving a 2-hour clinical webinar stores it for today and updates the dashboard', async () => {
   const {api} = await renderFilledForm();
-  await pressControl('radio', 'Webinar');
+  await pressButton('Webinar', 'radio');
 
   await pressButton('Save');
 
@@ -96,7 +89,7 @@ describe('dates', () => {
     const {services} = await renderForm();
     await pickDate(services, 'Start date', addDays(TODAY, -1));
     await pickDate(services, 'End date', TODAY);
-    await typeText('Hours', '30');
+    await enterText('Hours', '30');
 
     await pickDate(services, 'Start date', TODAY);
 
@@ -128,7 +121,7 @@ test('the step buttons change the hours by a quarter', async () => {
 
 test('pressing a suggested provider fills the field', async () => {
   await renderForm({activities: [buildActivity({providerName: 'Yarra Clinical Education'})]});
-  await typeText('Provider', 'yar');
+  await enterText('Provider', 'yar');
 
   await pressButton('Use Yarra Clinical Education');
 
@@ -149,7 +142,7 @@ test('a double tap on Save creates one activity', async () => {
 test('"Save and add another" keeps the date and provider, and clears the rest', async () => {
   const {api, services} = await renderFilledForm();
   const date = addDays(TODAY, -1);
-  await typeText('Provider', 'Banksia Study Club');
+  await enterText('Provider', 'Banksia Study Club');
   await pickDate(services, 'Start date', date);
   await attachFiles(services, [{fileName: 'first.pdf'}]);
 

@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton, renderActivityDetail, typeText} from '../../test/activityScreens';
+import {renderActivityDetail} from '../../test/activityScreens';
 import {buildActivity, buildEvidence, buildUser} from '../../test/builders';
 import {replyError} from '../../test/fakeApi';
 import {renderApp} from '../../test/renderApp';
+import {enterText, pressButton} from '../../test/userActions';
 
 const DATE_ERROR = {code: 'validation_failed', fields: {endDate: 'endDate must be on or before 2027-01-11'}};
 const REJECTED_ACTIVITY = buildActivity({title: 'Rejected course', syncState: 'rejected', syncError: DATE_ERROR});
@@ -53,7 +54,7 @@ describe('a rejected activity', () => {
     const {api} = await renderProblem(REJECTED_ACTIVITY);
 
     await pressButton('Fix it');
-    await typeText('Hours', '3');
+    await enterText('Hours', '3');
     await pressButton('Save');
     await pressButton('Back');
 
@@ -81,7 +82,7 @@ describe('a rejected activity', () => {
     const routes = {'PUT /activities/:id': () => replyError(422, DATE_ERROR.code, DATE_ERROR.fields)};
     await renderActivityDetail(buildActivity({hours: 2}), {routes});
     await pressButton('Edit activity');
-    await typeText('Hours', '3');
+    await enterText('Hours', '3');
     await pressButton('Save');
 
     await pressButton('Discard');

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {attachFiles, pressButton, renderActivityDetail} from '../../test/activityScreens';
+import {attachFiles, renderActivityDetail} from '../../test/activityScreens';
 import {buildActivity, buildEvidence} from '../../test/builders';
 import {replyError} from '../../test/fakeApi';
+import {pressButton} from '../../test/userActions';
 import {commonStrings} from '../strings/common';
 
 const MEGABYTE = 1024 * 1024;

@@ -1,9 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
-import {pressButton, reconnect, renderActivityDetail} from '../../test/activityScreens';
+import {reconnect, renderActivityDetail} from '../../test/activityScreens';
 import {buildActivity, buildEvidence} from '../../test/builders';
 import {replyError} from '../../test/fakeApi';
 import {flushPromises} from '../../test/renderApp';
+import {pressButton} from '../../test/userActions';
 
 const PDF = buildEvidence({fileName: 'Day 1/2: certificate.pdf'});
 const PHOTO = buildEvidence({fileName: 'program.jpg', mimeType: 'image/jpeg'});

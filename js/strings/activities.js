@@ -38,7 +38,7 @@ export const activityStrings = {
     message: (searchText, filterLabels) => {
       const subject = searchText ? `“${searchText}”` : 'these filters';
       return filterLabels.length > 0
-        ? `Nothing matches ${subject}.\n${filterLabels.join(' · ')}`
+        ? `Nothing matches ${subject}.\nFiltered by ${filterLabels.join(' · ')}`
         : `Nothing matches ${subject}.`;
     },
     otherCycles: count => `Show ${formatCount(count, 'match', 'matches')} in other cycles`,
