@@ -4,13 +4,12 @@ import path from 'node:path';
 import {runOnce} from 'graphile-worker';
 import {afterAll, beforeAll, beforeEach} from 'vitest';
 import {createApp} from '../src/app.js';
-import {createRateLimiter} from '../src/auth/rateLimiter.js';
 import {addMilliseconds} from '../src/clock.js';
 import {dropDatabase} from '../src/database/administration.js';
 import {connectDatabase} from '../src/database/connect.js';
+import {createDatabaseDependencies} from '../src/dependencies.js';
 import {createWorkerOptions} from '../src/jobs/worker.js';
 import {createLogger} from '../src/logger.js';
-import {createRepositories} from '../src/repositories.js';
 import {createStorage} from '../src/storage/createStorage.js';
 import {createTestClient} from './testClient.js';
 import {createTestDatabase} from './testDatabase.js';
@@ -46,8 +45,7 @@ export async function createTestContext({config: configOverrides, ...overrides} 
   };
   const sentMail = [];
   const dependencies = {
-    repositories: createRepositories(database.db),
-    rateLimiter: createRateLimiter(database.pool),
+    ...createDatabaseDependencies(database),
     mailer: {sendMail: async message => void sentMail.push(message)},
     storage: await createStorage(config.storage),
     config,

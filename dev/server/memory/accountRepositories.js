@@ -27,12 +27,10 @@ function updateRow(table, id, changes) {
 
 function createUserRepository(store) {
   const users = store.getTable('users');
-  const findUser = userId => users.get(userId);
   const findUserByEmail = email => findRow(users, user => user.email === email);
   return {
-    findUser,
     findUserByEmail,
-    lockUser: findUser,
+    lockUser: userId => users.get(userId),
     lockUserByEmail: findUserByEmail,
     insertUser: user =>
       findUserByEmail(user.email) ? undefined : insertRow(users, {...USER_DEFAULTS, createdAt: new Date(), ...user}),

@@ -25,15 +25,7 @@ export function createMemoryBackend(services) {
     ...createAccountRepositories(store),
     ...Object.assign({}, ...devModules.map(module => module.createMemoryRepositories?.(store))),
     health: {checkConnection() {}},
-    jobs: {
-      enqueueJob(taskName, payload, {runAt} = {}) {
-        if (runAt) {
-          setTimeout(runJob, runAt - services.clock.now(), taskName, payload).unref();
-        } else {
-          runJob(taskName, payload);
-        }
-      },
-    },
+    jobs: {enqueueJob: runJob},
     runTransaction: callback => callback(transactionRepositories),
   };
   const repositories = {

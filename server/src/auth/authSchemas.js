@@ -1,7 +1,15 @@
 import {z} from '@hono/zod-openapi';
 import {LIMITS} from 'cpd-rules';
 
-export const emailSchema = z.string().trim().toLowerCase().max(LIMITS.emailLength).check(z.email());
+// An RFC 5322 dot-atom at a domain name. zod's own pattern refuses valid addresses such as smith&jones@example.com.
+const EMAIL_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(LIMITS.emailLength)
+  .check(z.email({pattern: EMAIL_PATTERN}));
 
 export const newPasswordSchema = z.string().min(LIMITS.minPasswordLength).max(LIMITS.maxPasswordLength);
 

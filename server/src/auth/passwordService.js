@@ -1,3 +1,4 @@
+import {runTransaction} from '../database/runTransaction.js';
 import {ApiError} from '../http/ApiError.js';
 import {enqueueLinkEmail} from '../links/linkDelivery.js';
 import {hashPassword, verifyPassword} from './passwords.js';
@@ -18,12 +19,15 @@ export async function signUp(dependencies, {email, password}, clientAddress) {
   await enforceRateLimit(dependencies, RATE_LIMITS.linksPerAddress, clientAddress);
   await enforceRateLimit(dependencies, RATE_LIMITS.signUpsPerEmail, email);
   const passwordHash = await hashPassword(password);
-  return dependencies.repositories.runTransaction(async repositories => {
-    const user = await repositories.users.insertUser({email, passwordHash, createdAt: dependencies.clock.now()});
+  return runTransaction(dependencies, async transaction => {
+    const user = await transaction.repositories.users.insertUser({
+      email,
+      passwordHash,
+      createdAt: dependencies.clock.now(),
+    });
     if (!user) {
       throw new ApiError(409, 'email_taken');
     }
-    const transaction = {...dependencies, repositories};
     await enqueueLinkEmail(transaction, {purpose: 'confirm_email', email, userId: user.id});
     return startSession(transaction, user.id);
   });
@@ -35,12 +39,12 @@ export async function logIn(dependencies, {email, password}, clientAddress) {
   if (!(await attemptPassword(dependencies, user ?? {email}, password))) {
     throw createUnauthorizedError('invalid_credentials');
   }
-  return dependencies.repositories.runTransaction(async repositories => {
+  return runTransaction(dependencies, async transaction => {
     // The password may have been changed or removed during the comparison.
-    const lockedUser = await repositories.users.lockUser(user.id);
+    const lockedUser = await transaction.repositories.users.lockUser(user.id);
     if (lockedUser?.passwordHash !== user.passwordHash) {
       throw createUnauthorizedError('invalid_credentials');
     }
-    return startSession({...dependencies, repositories}, user.id);
+    return startSession(transaction, user.id);
   });
 }

@@ -45,12 +45,18 @@ describe('POST /auth/signup', () => {
     expect(responses.map(response => response.status).sort()).toEqual([201, 409, 409]);
   });
 
-  it.each(["mia.o'brien+cpd@smile-dental.com.au", 'm_tran@health.nsw.gov.au'])('accepts the email %s', async email => {
+  it.each([
+    "mia.o'brien+cpd@smile-dental.com.au",
+    'm_tran@health.nsw.gov.au',
+    'smith&jones@example.com.au',
+    'mia@example.xn--fiqs8s',
+  ])('accepts the email %s', async email => {
     expect((await signUp(email)).status).toBe(201);
   });
 
   it.each([
     ['email', 'mia@example', TEST_PASSWORD],
+    ['email', 'mia..tran@example.com', TEST_PASSWORD],
     ['email', 'mia@example.com, other@example.com', TEST_PASSWORD],
     ['email', 'mia@example.com\r\nBcc: other@example.com', TEST_PASSWORD],
     ['password', 'mia@example.com', 'short'],

@@ -1,4 +1,5 @@
 import {addMilliseconds, DAY_MS, MINUTE_MS} from '../clock.js';
+import {runTransaction} from '../database/runTransaction.js';
 import {ApiError} from '../http/ApiError.js';
 import {generateToken, hashToken} from './tokens.js';
 
@@ -59,20 +60,20 @@ export async function rotateRefreshToken(dependencies, refreshToken) {
   const tokenHash = hashToken(refreshToken);
   const tokenPair = await dependencies.repositories.sessions.findTokenPair(tokenHash, dependencies.clock.now());
   const tokens =
-    tokenPair &&
-    (await dependencies.repositories.runTransaction(repositories =>
-      rotateTokenPair({...dependencies, repositories}, tokenPair),
-    ));
+    tokenPair && (await runTransaction(dependencies, transaction => rotateTokenPair(transaction, tokenPair)));
   if (!tokens) {
     throw await createTokenError(dependencies, tokenHash);
   }
   return tokens;
 }
 
-export async function revokeSession({repositories, clock}, refreshToken) {
-  const tokenPair = await repositories.sessions.findTokenPair(hashToken(refreshToken), clock.now());
+export async function revokeSession(dependencies, refreshToken) {
+  const tokenPair = await dependencies.repositories.sessions.findTokenPair(
+    hashToken(refreshToken),
+    dependencies.clock.now(),
+  );
   if (tokenPair) {
-    await repositories.runTransaction(async ({users, sessions}) => {
+    await runTransaction(dependencies, async ({repositories: {users, sessions}}) => {
       await users.lockUser(tokenPair.userId);
       await sessions.deleteSession(tokenPair.sessionId);
     });

@@ -1,9 +1,10 @@
 import {mkdtemp, readdir, rm, stat} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {HOUR_MS} from '../clock.js';
 
 const NAME_PREFIX = 'cuspid-work-';
-const MAX_AGE_MS = 60 * 60 * 1000;
+const MAX_AGE_MS = HOUR_MS;
 
 function removeDirectory(directory) {
   return rm(directory, {recursive: true, force: true});

@@ -1,6 +1,4 @@
-import {LIMITS} from 'cpd-rules';
-import {bodyLimit} from 'hono/body-limit';
-import {ApiError} from './ApiError.js';
+import {limitBody} from './limitBody.js';
 import {createProjection} from './projection.js';
 import {errorSchema} from './schemas.js';
 import {rejectUnstorableText} from './validation.js';
@@ -26,13 +24,6 @@ import {rejectUnstorableText} from './validation.js';
 
 // A phone's HTTP cache would keep tokens and records on disk after sign-out.
 const JSON_HEADERS = {'Cache-Control': 'no-store'};
-
-export const limitBody = bodyLimit({
-  maxSize: LIMITS.jsonBodyBytes,
-  onError() {
-    throw new ApiError(413, 'body_too_large', {message: `body must be at most ${LIMITS.jsonBodyBytes} bytes`});
-  },
-});
 
 function describeSecurity({isPublic, isTokenOptional}, authenticate) {
   if (isTokenOptional) {

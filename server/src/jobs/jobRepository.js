@@ -6,13 +6,11 @@ export function createJobRepository(db) {
      * Adds a graphile-worker job. Within a transaction, the job exists only if that transaction commits.
      * `payload` outlives a deleted account, so it holds ids and no personal details.
      */
-    async enqueueJob(taskName, payload, {runAt = null, maxAttempts = null, jobKey = null, queueName = null} = {}) {
+    async enqueueJob(taskName, payload, {maxAttempts = null, jobKey = null} = {}) {
       await sql`
         select from graphile_worker.add_job(
           ${taskName},
           ${JSON.stringify(payload)}::json,
-          queue_name => ${queueName},
-          run_at => ${runAt},
           max_attempts => ${maxAttempts},
           job_key => ${jobKey}
         )`.execute(db);

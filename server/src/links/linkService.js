@@ -1,9 +1,9 @@
 import {enforceRateLimit, RATE_LIMITS} from '../auth/rateLimits.js';
 import {startSession} from '../auth/sessionService.js';
 import {hashToken} from '../auth/tokens.js';
+import {runTransaction} from '../database/runTransaction.js';
 import {ApiError} from '../http/ApiError.js';
-import {enqueueEmailChangeNotice} from '../users/emailChangeNotice.js';
-import {setUserEmail} from '../users/setUserEmail.js';
+import {completeEmailChange} from '../users/emailChangeService.js';
 import {enqueueLinkEmail} from './linkDelivery.js';
 import {APP_LINK_PURPOSES} from './linkPurposes.js';
 
@@ -15,9 +15,7 @@ export async function enforceLinkRequestLimits(dependencies, email, clientAddres
 /** Does the same work whether or not `email` has an account. */
 export async function requestSignInLink(dependencies, email, clientAddress) {
   await enforceLinkRequestLimits(dependencies, email, clientAddress);
-  await dependencies.repositories.runTransaction(repositories =>
-    enqueueLinkEmail({...dependencies, repositories}, {purpose: 'sign_in', email}),
-  );
+  await runTransaction(dependencies, transaction => enqueueLinkEmail(transaction, {purpose: 'sign_in', email}));
 }
 
 /** Returns the link without using it, or throws a 410. An unknown token counts as expired, since old links are deleted. */
@@ -61,9 +59,8 @@ async function confirmEmail({repositories}, user, isUserSignedIn) {
  * @param {string} [signedInUserId] The user whose bearer token came with the request.
  */
 export function verifyLink(dependencies, token, signedInUserId) {
-  return dependencies.repositories.runTransaction(async repositories => {
-    const transaction = {...dependencies, repositories};
-    const now = dependencies.clock.now();
+  return runTransaction(dependencies, async transaction => {
+    const now = transaction.clock.now();
     const link = await findUsableLink(transaction, token, APP_LINK_PURPOSES);
     // The new address may be mistyped, so its link alone must not open the account.
     if (link.purpose === 'change_email' && link.userId !== signedInUserId) {
@@ -71,13 +68,11 @@ export function verifyLink(dependencies, token, signedInUserId) {
     }
 
     const user = await lockOrCreateUser(transaction, link);
-    if (!(await repositories.emailLinks.updateUnusedLink(link.id, {usedAt: now}))) {
+    if (!(await transaction.repositories.emailLinks.updateUnusedLink(link.id, {usedAt: now}))) {
       throw new ApiError(410, 'link_used');
     }
     if (link.purpose === 'change_email') {
-      await setUserEmail(transaction, user, {email: link.email, emailConfirmed: true});
-      await repositories.emailLinks.deleteUnusedLinks(user.id, 'change_email');
-      await enqueueEmailChangeNotice(transaction, user);
+      await completeEmailChange(transaction, user, link.email);
     } else if (!user.emailConfirmed) {
       await confirmEmail(transaction, user, user.id === signedInUserId);
     }

@@ -4,7 +4,7 @@ import {secureHeaders} from 'hono/secure-headers';
 import {emailSchema} from '../auth/authSchemas.js';
 import {getClientAddress} from '../http/clientAddress.js';
 import {createErrorHandler} from '../http/errorHandler.js';
-import {limitBody} from '../http/registerRoute.js';
+import {limitBody} from '../http/limitBody.js';
 import {APP_LINK_PATH, DELETION_LINK_PATH} from '../links/linkPurposes.js';
 import {deleteAccountByLink, findDeletionLink, requestAccountDeletion} from '../users/deletionService.js';
 import {registerAppAssociationFiles} from './appAssociation.js';

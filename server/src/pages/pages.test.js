@@ -10,7 +10,8 @@ const context = setUpTestContext();
 
 const submitForm = (path, fields) => context.client.post(path, new URLSearchParams(fields));
 const readPage = async request => String((await request).body);
-const hasAccount = async user => (await context.repositories.users.findUser(user.id)) !== undefined;
+const hasAccount = async user =>
+  (await context.db.selectFrom('users').select('id').where('id', '=', user.id).executeTakeFirst()) !== undefined;
 
 async function requestDeletionLink() {
   const {user} = await createTestUser(context);

@@ -133,7 +133,7 @@ describe('GET /sync', () => {
 
   it('defers a write that commits after authentication to the next pull', async () => {
     const earlierActivity = await createTestActivity(client);
-    const authenticatedUser = await context.repositories.users.findUser(user.id);
+    const authenticatedUser = await context.repositories.users.findUserByEmail(user.email);
     const laterActivity = await createTestActivity(client);
 
     const page = await pullChanges(context.dependencies, authenticatedUser, 0);
@@ -143,7 +143,7 @@ describe('GET /sync', () => {
 
   it('has more to send when an unsent activity changes after authentication', async () => {
     const activity = await createTestActivity(client);
-    const authenticatedUser = await context.repositories.users.findUser(user.id);
+    const authenticatedUser = await context.repositories.users.findUserByEmail(user.email);
     await client.put(`/activities/${activity.id}`, {...activity, hours: 3, updatedAt: getTimestamp(0)});
 
     const page = await pullChanges(context.dependencies, authenticatedUser, 0);

@@ -10,7 +10,7 @@ import {
 } from '../../test/testAccount.js';
 import {setUpTestContext} from '../../test/testContext.js';
 import {createTestUser} from '../../test/testUser.js';
-import {changePassword, PASSWORD_RECOVERY_WINDOW_MS} from './credentialService.js';
+import {changePassword, PASSWORD_RECOVERY_WINDOW_MS} from './passwordChangeService.js';
 
 const context = setUpTestContext();
 const newPassword = 'a new password';

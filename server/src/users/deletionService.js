@@ -1,4 +1,5 @@
 import {addMilliseconds, DAY_MS} from '../clock.js';
+import {runTransaction} from '../database/runTransaction.js';
 import {enqueueLinkEmail} from '../links/linkDelivery.js';
 import {enforceLinkRequestLimits, findUsableLink} from '../links/linkService.js';
 import {runSessionTransaction, runUserTransaction} from './userTransaction.js';
@@ -34,10 +35,10 @@ export async function deleteAccount(dependencies, userDataModules, caller) {
 /** Emails a deletion link when `email` has an account. The caller's response must not depend on which it was. */
 export async function requestAccountDeletion(dependencies, email, clientAddress) {
   await enforceLinkRequestLimits(dependencies, email, clientAddress);
-  await dependencies.repositories.runTransaction(async repositories => {
-    const user = await repositories.users.lockUserByEmail(email);
+  await runTransaction(dependencies, async transaction => {
+    const user = await transaction.repositories.users.lockUserByEmail(email);
     if (user) {
-      await enqueueLinkEmail({...dependencies, repositories}, {purpose: 'delete_account', email, userId: user.id});
+      await enqueueLinkEmail(transaction, {purpose: 'delete_account', email, userId: user.id});
     }
   });
 }

@@ -10,8 +10,13 @@ describe('GET /me', () => {
 
     const {body} = await client.get('/me');
 
-    expect(body.hasPassword).toBe(true);
     expect(JSON.stringify(body)).not.toMatch(/stored-hash|syncVersion/);
+  });
+
+  it('reports that the user has a password', async () => {
+    const {client} = await createTestUser(context, {passwordHash: 'stored-hash'});
+
+    expect((await client.get('/me')).body.hasPassword).toBe(true);
   });
 });
 

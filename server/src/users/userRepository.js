@@ -11,10 +11,6 @@ export function createUserRepository(db) {
         .executeTakeFirst();
     },
 
-    findUser(userId) {
-      return selectUsers().where('id', '=', userId).executeTakeFirst();
-    },
-
     findUserByEmail(email) {
       return selectUsers().where('email', '=', email).executeTakeFirst();
     },

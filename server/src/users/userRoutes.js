@@ -1,7 +1,8 @@
 import {z} from '@hono/zod-openapi';
 import {emailSchema, newPasswordSchema, passwordSchema} from '../auth/authSchemas.js';
-import {changeEmail, changePassword, resendConfirmation} from './credentialService.js';
 import {deleteAccount} from './deletionService.js';
+import {changeEmail, resendConfirmation} from './emailChangeService.js';
+import {changePassword} from './passwordChangeService.js';
 import {updateProfile} from './profileService.js';
 import {profileChangesSchema, toUserResponse, userSchema} from './userSchemas.js';
 

@@ -1,43 +1,24 @@
-import {hashPassword} from '../auth/passwords.js';
-import {attemptPassword} from '../auth/passwordService.js';
-import {enforceRateLimit, RATE_LIMITS, resetRateLimit} from '../auth/rateLimits.js';
-import {MINUTE_MS} from '../clock.js';
+import {enforceRateLimit, RATE_LIMITS} from '../auth/rateLimits.js';
+import {isUniqueViolation} from '../database/errors.js';
 import {ApiError} from '../http/ApiError.js';
 import {enqueueLinkEmail} from '../links/linkDelivery.js';
-import {setUserEmail} from './setUserEmail.js';
+import {enqueueEmailChangeNotice} from './emailChangeNotice.js';
+import {requireCurrentPassword} from './passwordChangeService.js';
 import {runSessionTransaction} from './userTransaction.js';
 
-/** For this long after a sign-in by emailed link, the link stands in for a forgotten password. */
-export const PASSWORD_RECOVERY_WINDOW_MS = 30 * MINUTE_MS;
-
-async function requireCurrentPassword(dependencies, {user, sessionId}, currentPassword) {
-  const session = await dependencies.repositories.sessions.findSession(sessionId);
-  const isRecovering =
-    session?.linkVerifiedAt && dependencies.clock.now() - session.linkVerifiedAt < PASSWORD_RECOVERY_WINDOW_MS;
-  if (!user.passwordHash || isRecovering) {
-    return;
-  }
-  if (!currentPassword) {
-    throw new ApiError(403, 'current_password_required');
-  }
-  if (!(await attemptPassword(dependencies, user, currentPassword))) {
-    throw new ApiError(403, 'wrong_password');
-  }
-}
-
-async function enforceLinkLimits(dependencies, user, email) {
+async function enforceConfirmationLimits(dependencies, user, email) {
   await enforceRateLimit(dependencies, RATE_LIMITS.linksPerUser, user.id);
   await enforceRateLimit(dependencies, RATE_LIMITS.linksPerEmail, email);
 }
 
-export async function changePassword(dependencies, caller, {newPassword, currentPassword}) {
-  await requireCurrentPassword(dependencies, caller, currentPassword);
-  const passwordHash = await hashPassword(newPassword);
-  await resetRateLimit(dependencies, RATE_LIMITS.passwordsPerEmail, caller.user.email);
-  return runSessionTransaction(dependencies, caller, async ({repositories}, user) => {
-    await repositories.sessions.deleteUserSessions(user.id, caller.sessionId);
-    return repositories.users.updateUser(user.id, {passwordHash});
-  });
+/** Call it with the user locked. Links that were sent to the previous email stop working. */
+async function setUserEmail({repositories}, user, {email, emailConfirmed}) {
+  await repositories.emailLinks.deleteLinksByEmail(user.email);
+  try {
+    return await repositories.users.updateUser(user.id, {email, emailConfirmed, pendingEmail: null});
+  } catch (error) {
+    throw isUniqueViolation(error) ? new ApiError(409, 'email_taken') : error;
+  }
 }
 
 async function setPendingEmail({repositories}, user, pendingEmail) {
@@ -53,7 +34,7 @@ export async function changeEmail(dependencies, caller, {email, currentPassword}
   if (caller.user.emailConfirmed) {
     await requireCurrentPassword(dependencies, caller, currentPassword);
   }
-  await enforceLinkLimits(dependencies, caller.user, email);
+  await enforceConfirmationLimits(dependencies, caller.user, email);
   return runSessionTransaction(dependencies, caller, async (transaction, user) => {
     if (await transaction.repositories.users.findUserByEmail(email)) {
       throw new ApiError(409, 'email_taken');
@@ -75,6 +56,13 @@ async function enqueueConfirmation(transaction, {id, email, emailConfirmed, pend
 }
 
 export async function resendConfirmation(dependencies, caller) {
-  await enforceLinkLimits(dependencies, caller.user, caller.user.pendingEmail ?? caller.user.email);
+  await enforceConfirmationLimits(dependencies, caller.user, caller.user.pendingEmail ?? caller.user.email);
   await runSessionTransaction(dependencies, caller, enqueueConfirmation);
+}
+
+/** Call it with the user locked, once the link that was sent to `email` is used. */
+export async function completeEmailChange(transaction, user, email) {
+  await setUserEmail(transaction, user, {email, emailConfirmed: true});
+  await transaction.repositories.emailLinks.deleteUnusedLinks(user.id, 'change_email');
+  await enqueueEmailChangeNotice(transaction, user);
 }
