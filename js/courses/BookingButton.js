@@ -5,13 +5,13 @@ import {bookingStrings} from '../strings/bookings';
 import {useActivities} from '../sync';
 import {findCourseActivity} from './bookingState';
 import {useCancelBooking, useLogCourse} from './useBookingActions';
-import {useNow} from './useNow';
+import {useCourseClock} from './useCourseClock';
 
 /** The next step for a booking in `bookingState`. */
 export function BookingButton({booking, bookingState, style}) {
   const navigation = useNavigation();
   const activities = useActivities();
-  const now = useNow();
+  const now = useCourseClock([booking.course]);
   const {confirmCancellation, isCancelling} = useCancelBooking(booking);
   const logCourse = useLogCourse(booking.course);
 

@@ -11,7 +11,7 @@ import {getBookingState} from './bookingState';
 import {CourseCard, CourseCardSkeletons} from './CourseCard';
 import {LoadFailure, StaleResultsBanner} from './LoadFailure';
 import {useBookings} from './useBookings';
-import {useNow} from './useNow';
+import {useCourseClock} from './useCourseClock';
 
 const STATES_WITH_BUTTON = ['upcoming', 'withdrawn', 'in_progress', 'unlogged'];
 
@@ -44,7 +44,7 @@ function BookingSection({title, bookings, now}) {
 
 function BookingList({bookings}) {
   const navigation = useNavigation();
-  const now = useNow();
+  const now = useCourseClock(bookings.map(booking => booking.course));
   if (bookings.length === 0) {
     const {title, message, action} = bookingStrings.empty;
     return (

@@ -27,8 +27,8 @@ import {describeHoursProjection} from './hoursProjection';
 import {LoadFailure} from './LoadFailure';
 import {useBookCourse} from './useBookingActions';
 import {useBookings} from './useBookings';
+import {useCourseClock} from './useCourseClock';
 import {useCourse} from './useCourses';
-import {useNow} from './useNow';
 
 function CourseHero({course, bookingState}) {
   const styles = useStyles();
@@ -147,12 +147,12 @@ function MissingCourse({isNotFound, failure, onRetry, onBack}) {
 export function CourseDetailScreen({navigation, route}) {
   const {courseId} = route.params;
   const styles = useStyles();
-  const now = useNow();
   const activities = useActivities();
   const {course: offeredCourse, isNotFound, failure, refetch} = useCourse(courseId);
   const booking = useBookings().bookings.find(candidate => candidate.courseId === courseId);
   // The holder of a booking still sees a course that has been withdrawn.
   const course = (isNotFound ? undefined : offeredCourse) ?? booking?.course;
+  const now = useCourseClock(course ? [course] : []);
 
   if (!course) {
     return (

@@ -3,11 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import {Button, ButtonRow, Card, IconTile, Text} from '../components';
 import {bookingStrings} from '../strings/bookings';
 import {useActivities} from '../sync';
-import {spacing} from '../theme';
+import {sizes, spacing} from '../theme';
 import {getBookingState} from './bookingState';
 import {useLogCourse, useReportAbsence} from './useBookingActions';
 import {useBookings} from './useBookings';
-import {useNow} from './useNow';
+import {useCourseClock} from './useCourseClock';
 
 function AttendancePrompt({booking}) {
   const {course} = booking;
@@ -33,6 +33,7 @@ function AttendancePrompt({booking}) {
           variant="text"
           isBusy={isReporting}
           onPress={reportBookingAbsence}
+          style={styles.textButton}
         />
       </ButtonRow>
     </Card>
@@ -43,7 +44,7 @@ function AttendancePrompt({booking}) {
 export function EndedBookingCard() {
   const {bookings} = useBookings({isVisible: useIsFocused()});
   const activities = useActivities();
-  const now = useNow();
+  const now = useCourseClock(bookings.map(booking => booking.course));
   const booking = bookings.find(candidate => getBookingState(candidate, activities, now) === 'unlogged');
   return booking ? <AttendancePrompt key={booking.id} booking={booking} /> : null;
 }
@@ -52,4 +53,5 @@ const styles = StyleSheet.create({
   card: {gap: spacing.md},
   summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   texts: {flex: 1},
+  textButton: {minHeight: sizes.control},
 });

@@ -3,6 +3,7 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {getCourseActivityFields, getLocalDate} from 'cpd-rules';
 import {cancelBooking, createBooking, reportAbsence} from '../api/bookings';
 import {useConfirm, useSnackbar} from '../components';
+import {useCourseReminderPrompt} from '../reminders/useCourseReminderPrompt';
 import {bookingStrings} from '../strings/bookings';
 import {getRequestErrorMessage} from '../strings/common';
 import {useApiClient} from '../sync';
@@ -35,10 +36,14 @@ function useBookingMutation(sendChange, onSuccess) {
 }
 
 export function useBookCourse(course) {
+  const promptForCourseReminder = useCourseReminderPrompt();
   const showSnackbar = useSnackbar();
   const {mutate, isPending} = useBookingMutation(
     client => createBooking(client, course.id),
-    () => showSnackbar(bookingStrings.booked),
+    () => {
+      showSnackbar(bookingStrings.booked);
+      promptForCourseReminder();
+    },
   );
   return {bookCourse: mutate, isBooking: isPending};
 }

@@ -5,7 +5,7 @@ import {useMemo} from 'react';
 import {getCourse, listCourses} from '../api/courses';
 import {useApiClient} from '../sync';
 import {queryKeys, useQueryFailure, useQueryOptions, useStoredResult} from './queries';
-import {useNow} from './useNow';
+import {useCourseClock} from './useCourseClock';
 
 const STORED_COURSES_NAME = 'courses';
 const MAX_STORED_COURSES = 90;
@@ -21,7 +21,6 @@ function flattenPages(data) {
  */
 export function useCourses(filters) {
   const client = useApiClient();
-  const now = useNow();
   const query = useInfiniteQuery({
     ...useQueryOptions(useIsFocused()),
     queryKey: queryKeys.getCourseList(filters),
@@ -37,6 +36,7 @@ export function useCourses(filters) {
   );
   const storedResult = useStoredResult(STORED_COURSES_NAME, coursesToStore, query.dataUpdatedAt);
   const courses = fetchedCourses ?? storedResult?.data.filter(course => matchesCourseFilters(course, filters)) ?? [];
+  const now = useCourseClock(courses);
 
   return {
     courses: courses.filter(course => !hasCourseStarted(course, now)),

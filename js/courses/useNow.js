@@ -4,7 +4,8 @@ import {AppState} from 'react-native';
 const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 15_000;
 
-function subscribeToClock(listener) {
+/** Timers pause in the background, so a return to the foreground also notifies. */
+export function subscribeToClock(listener) {
   const timer = setInterval(listener, POLL_INTERVAL_MS);
   const subscription = AppState.addEventListener('change', listener);
   return () => {
@@ -13,7 +14,7 @@ function subscribeToClock(listener) {
   };
 }
 
-/** Returns the current minute in epoch milliseconds, so that a screen notices when a course starts or ends. */
+/** Returns the current minute in epoch milliseconds, and renders again when it changes. */
 export function useNow() {
   return useSyncExternalStore(subscribeToClock, () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS);
 }

@@ -4,6 +4,7 @@ import {
   BadgeRow,
   Banner,
   Button,
+  ButtonRow,
   CategoryBadge,
   DetailRow,
   DividedList,
@@ -15,6 +16,7 @@ import {
 import {formatHours} from '../strings/format';
 import {scanStrings} from '../strings/scan';
 import {createStylesHook, radii, spacing} from '../theme';
+import {Panel} from './Panel';
 
 const strings = scanStrings.confirmation;
 
@@ -38,18 +40,43 @@ function LocationNote({location}) {
   );
 }
 
+/** `onSave(replaceActivityId)` receives the id of `manualActivity` when the user chooses to replace it. */
+function SaveButtons({manualActivity, isSaving, onSave}) {
+  const [isReplacing, setIsReplacing] = useState(false);
+  if (!manualActivity) {
+    return <Button label={strings.save} isBusy={isSaving} onPress={onSave} />;
+  }
+  const getButtonProps = shouldReplace => ({
+    isBusy: isSaving && isReplacing === shouldReplace,
+    disabled: isSaving && isReplacing !== shouldReplace,
+    onPress: () => {
+      setIsReplacing(shouldReplace);
+      onSave(shouldReplace ? manualActivity.id : undefined);
+    },
+  });
+  return (
+    <ButtonRow>
+      <Button label={strings.keepBoth} variant="tonal" {...getButtonProps(false)} />
+      <Button label={strings.replace} {...getButtonProps(true)} />
+    </ButtonRow>
+  );
+}
+
 export function ConfirmationPanel({preview, isSaving, location, onSave, onScanAnother}) {
   const {manualActivity} = preview;
-  const [isKeepingBoth, setIsKeepingBoth] = useState(false);
   useAnnouncement(preview.title);
-
-  function saveActivity({shouldKeepBoth}) {
-    setIsKeepingBoth(shouldKeepBoth);
-    onSave({position: location.position, replaceActivityId: shouldKeepBoth ? undefined : manualActivity?.id});
-  }
-
   return (
-    <>
+    <Panel
+      footer={
+        <>
+          <SaveButtons
+            manualActivity={manualActivity}
+            isSaving={isSaving}
+            onSave={replaceActivityId => onSave({position: location.position, replaceActivityId})}
+          />
+          <Button label={scanStrings.scanAnother} variant="text" disabled={isSaving} onPress={onScanAnother} />
+        </>
+      }>
       <BadgeRow>
         <VerifiedBadge />
       </BadgeRow>
@@ -61,6 +88,14 @@ export function ConfirmationPanel({preview, isSaving, location, onSave, onScanAn
           {preview.providerName}
         </Text>
       </View>
+      {manualActivity && (
+        <Banner
+          tone="warning"
+          icon="swap-horizontal"
+          title={strings.duplicateTitle}
+          message={strings.duplicateMessage(manualActivity)}
+        />
+      )}
       <View>
         <DividedList>
           <DetailRow label={strings.date} value={strings.formatDates(preview)} />
@@ -70,32 +105,8 @@ export function ConfirmationPanel({preview, isSaving, location, onSave, onScanAn
           </DetailRow>
         </DividedList>
       </View>
-      {manualActivity && (
-        <Banner
-          tone="warning"
-          icon="swap-horizontal"
-          title={strings.duplicateTitle}
-          message={strings.duplicateMessage(manualActivity)}
-        />
-      )}
       <LocationNote location={location} />
-      <Button
-        label={manualActivity ? strings.replace : strings.save}
-        isBusy={isSaving && !isKeepingBoth}
-        disabled={isSaving && isKeepingBoth}
-        onPress={() => saveActivity({shouldKeepBoth: false})}
-      />
-      {manualActivity && (
-        <Button
-          label={strings.keepBoth}
-          variant="tonal"
-          isBusy={isSaving && isKeepingBoth}
-          disabled={isSaving && !isKeepingBoth}
-          onPress={() => saveActivity({shouldKeepBoth: true})}
-        />
-      )}
-      <Button label={scanStrings.scanAnother} variant="text" disabled={isSaving} onPress={onScanAnother} />
-    </>
+    </Panel>
   );
 }
 
@@ -104,7 +115,6 @@ const useStyles = createStylesHook(({colors}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginBottom: spacing.xs,
     paddingLeft: 14,
     borderRadius: radii.field,
     backgroundColor: colors.background,

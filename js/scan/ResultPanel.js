@@ -1,20 +1,48 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {Banner, Button, EmptyState, Text, useAnnouncement, useSnackbar} from '../components';
+import {Banner, Button, EmptyState, ProgressBar, Text, useAnnouncement, useSnackbar} from '../components';
+import {useCycleProgress} from '../dashboard/useCycleProgress';
 import {commonStrings} from '../strings/common';
 import {scanStrings} from '../strings/scan';
-import {useActivity} from '../sync';
+import {useActivity, useSyncStatus} from '../sync';
 import {spacing, useTheme} from '../theme';
 import {ConfirmationPanel} from './ConfirmationPanel';
+import {Panel} from './Panel';
+
+function MessagePanel(props) {
+  return (
+    <Panel>
+      <EmptyState isCompact {...props} />
+    </Panel>
+  );
+}
 
 function VerifyingPanel() {
   const {colors} = useTheme();
   useAnnouncement(scanStrings.verifying);
   return (
-    <View style={styles.verifying}>
-      <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-      <Text variant="section">{scanStrings.verifying}</Text>
+    <Panel>
+      <View style={styles.verifying}>
+        <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+        <Text variant="section">{scanStrings.verifying}</Text>
+      </View>
+    </Panel>
+  );
+}
+
+function CycleProgress({date}) {
+  const {cycle, progress} = useCycleProgress(date);
+  const label = scanStrings.saved.progress(progress, cycle);
+  if (!useSyncStatus().hasPulled || progress.requiredHours === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.progress}>
+      <ProgressBar fraction={progress.countedHours / progress.requiredHours} label={label} />
+      <Text aria-hidden variant="label" isCentered>
+        {label}
+      </Text>
     </View>
   );
 }
@@ -23,12 +51,8 @@ function SavedPanel({activity, isOnPhone}) {
   const navigation = useNavigation();
   const strings = scanStrings.saved;
   return (
-    <EmptyState
-      isCompact
-      icon="check-decagram"
-      tone="success"
-      title={strings.title}
-      message={strings.message(activity)}>
+    <MessagePanel icon="check-decagram" tone="success" title={strings.title} message={strings.message(activity)}>
+      {isOnPhone && <CycleProgress date={activity.endDate} />}
       {isOnPhone ? (
         <Button
           label={strings.viewActivity}
@@ -38,7 +62,7 @@ function SavedPanel({activity, isOnPhone}) {
         <Banner tone="warning" message={strings.notOnPhone} />
       )}
       <Button label={strings.done} variant="text" onPress={navigation.goBack} />
-    </EmptyState>
+    </MessagePanel>
   );
 }
 
@@ -58,19 +82,19 @@ function AlreadyLoggedPanel({activityId, onScanAnother}) {
   return isOnPhone ? (
     <VerifyingPanel />
   ) : (
-    <EmptyState isCompact icon="check-all" tone="verified" {...scanStrings.alreadyLogged}>
+    <MessagePanel icon="check-all" tone="verified" {...scanStrings.alreadyLogged}>
       <Button label={scanStrings.scanAnother} variant="tonal" onPress={onScanAnother} />
-    </EmptyState>
+    </MessagePanel>
   );
 }
 
 function NotRecognisedPanel({onScanAnother}) {
   const navigation = useNavigation();
   return (
-    <EmptyState isCompact icon="qrcode-remove" tone="error" {...scanStrings.notRecognised}>
+    <MessagePanel icon="qrcode-remove" tone="error" {...scanStrings.notRecognised}>
       <Button label={scanStrings.scanAnother} onPress={onScanAnother} />
       <Button label={commonStrings.addManually} variant="tonal" onPress={() => navigation.replace('ActivityForm')} />
-    </EmptyState>
+    </MessagePanel>
   );
 }
 
@@ -79,15 +103,14 @@ function UnverifiedPanel({errorCode, isKept, onRetry}) {
   const strings = scanStrings.unverified;
   const cause = strings.causes[errorCode] ?? strings.defaultCause;
   return (
-    <EmptyState
-      isCompact
+    <MessagePanel
       icon={errorCode === 'network_error' ? 'cloud-off-outline' : 'alert-circle-outline'}
       tone="warning"
       title={strings.titles[errorCode] ?? strings.defaultTitle}
       message={`${cause} ${isKept ? strings.kept : strings.notKept}`.trim()}>
       <Button label={scanStrings.tryAgain} onPress={onRetry} />
       {isKept && <Button label={strings.later} variant="text" onPress={navigation.goBack} />}
-    </EmptyState>
+    </MessagePanel>
   );
 }
 
@@ -102,10 +125,11 @@ const PANELS_BY_STEP = {
 
 /** Shows the panel for a `step` of useScanFlow, which receives the remaining props. */
 export function ResultPanel({step, ...props}) {
-  const Panel = PANELS_BY_STEP[step];
-  return <Panel {...props} />;
+  const StepPanel = PANELS_BY_STEP[step];
+  return <StepPanel {...props} />;
 }
 
 const styles = StyleSheet.create({
   verifying: {alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl},
+  progress: {gap: spacing.sm, marginBottom: spacing.md},
 });

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
-import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Path} from 'react-native-svg';
 import {Header, Icon, IconButton, Text} from '../components';
@@ -15,7 +15,7 @@ const FRAME_CORNERS =
   'M2 24V12A10 10 0 0 1 12 2H24M76 2H88A10 10 0 0 1 98 12V24M98 76V88A10 10 0 0 1 88 98H76M24 98H12A10 10 0 0 1 2 88V76';
 
 /** Fills the space that the result panel leaves, and draws the frame there when it fits. */
-function FrameArea({hasCodeIcon, hint}) {
+function FrameArea({hasCode}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const [size, setSize] = useState(0);
@@ -28,13 +28,13 @@ function FrameArea({hasCodeIcon, hint}) {
             <Svg width={size} height={size} viewBox="0 0 100 100">
               <Path d={FRAME_CORNERS} fill="none" stroke={colors.heroAccent} strokeWidth={2.5} strokeLinecap="round" />
             </Svg>
-            {hasCodeIcon && <Icon name="qrcode" size={size * 0.6} color="heroTextSecondary" style={styles.codeIcon} />}
+            {hasCode && <Icon name="qrcode" size={size * 0.6} color="heroTextSecondary" style={styles.codeIcon} />}
           </View>
         )}
-        {hint && (
+        {!hasCode && (
           <View style={styles.hint}>
             <Text variant="label" color="heroText" isCentered>
-              {hint}
+              {scanStrings.hint}
             </Text>
           </View>
         )}
@@ -79,14 +79,8 @@ export function Viewfinder({hasCamera, panel, onCode, onUnavailable}) {
           )}
         </Header>
       </View>
-      <FrameArea hasCodeIcon={!hasCamera && Boolean(panel)} hint={panel ? null : scanStrings.hint} />
-      {panel && (
-        <View style={styles.panel}>
-          <ScrollView contentContainerStyle={[styles.panelContent, {paddingBottom: spacing.md + insets.bottom}]}>
-            {panel}
-          </ScrollView>
-        </View>
-      )}
+      <FrameArea hasCode={Boolean(panel)} />
+      {panel}
     </View>
   );
 }
@@ -114,12 +108,4 @@ const useStyles = createStylesHook(({colors}) => ({
     borderRadius: radii.card,
     backgroundColor: colors.scrim,
   },
-  panel: {
-    flexShrink: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-    overflow: 'hidden',
-  },
-  panelContent: {gap: spacing.sm, paddingHorizontal: 20, paddingTop: spacing.xl},
 }));

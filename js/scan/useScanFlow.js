@@ -1,6 +1,8 @@
+import {useQueryClient} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
 import {ApiError} from '../api/ApiError';
 import {previewScan, saveScan} from '../api/scans';
+import {queryKeys} from '../courses/queries';
 import {useApiClient, useLogbook} from '../sync';
 import {parseQrPayload} from './qrPayload';
 import {useUnverifiedCodes} from './useUnverifiedCodes';
@@ -17,6 +19,7 @@ const REFUSAL_CODES = ['not_recognised', 'validation_failed', 'body_too_large'];
 export function useScanFlow() {
   const client = useApiClient();
   const logbook = useLogbook();
+  const queryClient = useQueryClient();
   const {codes, keepCode, removeCode} = useUnverifiedCodes();
   const [state, setState] = useState({step: 'scanning'});
   // Refs, because the next camera frame can arrive before the next render.
@@ -41,6 +44,7 @@ export function useScanFlow() {
     if (status === 'already_logged') {
       return {step: 'already_logged', activityId: result.activityId};
     }
+    queryClient.invalidateQueries({queryKey: queryKeys.bookings});
     const isOnPhone = await logbook.applyServerActivity(result).then(
       () => true,
       () => false,

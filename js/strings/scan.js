@@ -1,6 +1,13 @@
 import {CODE_VALIDITY, LIMITS} from 'cpd-rules';
 import {courseStrings} from './courses';
-import {formatDateRange, formatHours, formatNumber, formatRecentInstant, formatWeekdayDate} from './format';
+import {
+  formatCycleYears,
+  formatDateRange,
+  formatHours,
+  formatNumber,
+  formatRecentInstant,
+  formatWeekdayDate,
+} from './format';
 
 const DEADLINE = `Codes expire ${CODE_VALIDITY.hoursAfterEnd} hours after the course ends`;
 
@@ -48,7 +55,11 @@ export const scanStrings = {
   },
   saved: {
     title: 'Saved to your logbook',
-    message: activity => `${activity.title}: ${courseStrings.formatCategoryHours(activity)}, verified.`,
+    message: activity => `${activity.title} · ${courseStrings.formatCategoryHours(activity)}`,
+    progress: ({countedHours, requiredHours}, cycle) =>
+      countedHours < requiredHours
+        ? `${formatNumber(countedHours)} of ${formatNumber(requiredHours)} hours for ${formatCycleYears(cycle)}`
+        : `Hours met for ${formatCycleYears(cycle)}`,
     viewActivity: 'View activity',
     done: 'Done',
     notOnPhone: 'It’s safe in your account, and will show on this phone once you free up some storage.',

@@ -10,11 +10,16 @@ function deriveId(name) {
   return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-4${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
 }
 
+function getUtcOffset(timestamp, timeZone) {
+  const {date, time} = getZonedTime(timestamp, timeZone);
+  return Date.parse(`${date}T${time}Z`) - timestamp;
+}
+
+/** The offset is read at a first estimate of the instant, because daylight saving may change it within that day. */
 function getInstant(date, time, timeZone) {
-  const utcTimestamp = Date.parse(`${date}T${time}Z`);
-  const zonedTime = getZonedTime(utcTimestamp, timeZone);
-  const utcOffset = Date.parse(`${zonedTime.date}T${zonedTime.time}Z`) - utcTimestamp;
-  return new Date(utcTimestamp - utcOffset);
+  const wallClockTimestamp = Date.parse(`${date}T${time}Z`);
+  const estimate = wallClockTimestamp - getUtcOffset(wallClockTimestamp, timeZone);
+  return new Date(wallClockTimestamp - getUtcOffset(estimate, timeZone));
 }
 
 function buildCourse(entry, schedule) {

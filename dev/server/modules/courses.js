@@ -1,6 +1,6 @@
 import {createCourse} from '../courses/createCourse.js';
+import {createCourseRepositories} from '../courses/memoryRepositories.js';
 import {listQrCodes, seedCourses} from '../courses/seedCourses.js';
-import {createCourseRepositories} from '../memory/courseRepositories.js';
 
 /** @type {import('./index.js').DevModule} */
 export const coursesDevModule = {

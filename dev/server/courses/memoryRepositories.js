@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {hasCourseStarted, isCourseOffered, matchesCourseFilters} from 'cpd-rules';
-import {findRow} from './store.js';
+import {findRow} from '../memory/store.js';
 
 function compareCourses(first, second) {
   return first.startsAt - second.startsAt || first.id.localeCompare(second.id);
