@@ -1,20 +1,7 @@
 import {ACTIVITY_TYPES, CATEGORIES, LIMITS, parseHours, validateActivity} from 'cpd-rules';
 import Joi from 'joi';
+import {createLineSchema, createTextSchema} from '../components/form/textSchemas';
 import {activityFormStrings} from '../strings/activityForm';
-import {commonStrings} from '../strings/common';
-
-/** Text pasted from a PDF can hold NUL characters, which the server cannot store. */
-function createTextSchema(maxLength) {
-  return Joi.string()
-    .replace('\0', '')
-    .trim()
-    .max(maxLength)
-    .messages({'string.max': commonStrings.tooLong(maxLength)});
-}
-
-function createLineSchema(maxLength) {
-  return createTextSchema(maxLength).replace(/\s+/g, ' ');
-}
 
 /** Reports the issue that `validateActivity` finds for the field being validated. */
 function validateRules(value, helpers) {
