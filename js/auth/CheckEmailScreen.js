@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {Banner, Button, DividedList, EmptyState, FormScreen, Header, ListRow, useAnnouncement} from '../components';
 import {authStrings} from '../strings/auth';
 import {useAccountAction} from './useAccountAction';
+import {useIsShortWindow} from './useIsShortWindow';
 import {useSendSignInLink} from './useSendSignInLink';
 
 const strings = authStrings.checkEmail;
@@ -10,6 +11,7 @@ const strings = authStrings.checkEmail;
 export function CheckEmailScreen({navigation, route}) {
   const {email, isRecovery} = route.params;
   const resend = useAccountAction(useSendSignInLink());
+  const isShort = useIsShortWindow();
   useAnnouncement(resend.isSuccess ? strings.resent : null);
 
   return (
@@ -28,13 +30,13 @@ export function CheckEmailScreen({navigation, route}) {
           <Button label={strings.changeEmail} variant="text" onPress={navigation.goBack} />
         </>
       }>
-      <EmptyState icon="email-fast-outline" title={strings.title} message={strings.sentTo(email)}>
+      <EmptyState isCompact={isShort} icon="email-fast-outline" title={strings.title} message={strings.sentTo(email)}>
         <View>
           <DividedList>
             <ListRow
               icon="cellphone-check"
-              title={isRecovery ? strings.openToRecover : strings.openToSignIn}
-              subtitle={strings.validity}
+              title={strings.open}
+              subtitle={isRecovery ? strings.recoveryOutcome : strings.signInOutcome}
             />
             <ListRow icon="email-search-outline" title={strings.missing} subtitle={strings.missingAdvice} />
           </DividedList>

@@ -59,6 +59,6 @@ test('no network keeps what was typed', async () => {
 test('the privacy page opens before signing up', async () => {
   await renderApp({isSignedIn: false});
   await pressButton('Create an account');
-  await pressButton(/How Cuspid handles your information/);
+  await pressButton(/How your data is handled/);
   expect(screen.getByRole('heading', {name: 'What Cuspid keeps'})).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import {useEffect} from 'react';
-import {Keyboard, useWindowDimensions, View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {logIn} from '../api/auth';
 import {Banner, Button, Icon, Screen, Text, Touchable} from '../components';
 import {authStrings} from '../strings/auth';
@@ -13,11 +13,11 @@ import {PasswordField} from './PasswordField';
 import {useAccountAction} from './useAccountAction';
 import {useAccountForm} from './useAccountForm';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';
+import {useIsShortWindow} from './useIsShortWindow';
 import {useSendSignInLink} from './useSendSignInLink';
 import {SHEET_OVERLAP, WelcomeHero} from './WelcomeHero';
 
 const strings = authStrings.welcome;
-const MIN_HEIGHT_FOR_HEADLINE = 740;
 const schema = Joi.object({email: emailSchema, password: passwordSchema});
 const ERRORS_BY_CODE = {
   invalid_credentials: {name: 'password', message: strings.wrongCredentials},
@@ -53,7 +53,7 @@ export function WelcomeScreen({navigation, route}) {
   const {signIn, signOutReason} = useSession();
   const sendSignInLink = useSendSignInLink();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_HEADLINE;
+  const isShort = useIsShortWindow();
 
   const linkRequest = useAccountAction(sendSignInLink, {
     onSuccess: (_data, {email}) => navigation.navigate('CheckEmail', {email}),

@@ -6,6 +6,8 @@ import {commonStrings} from '../strings/common';
 export const emailSchema = Joi.string()
   .trim()
   .lowercase()
+  // iOS can turn the apostrophe of o'brien@ into a typographic one.
+  .replace(/’/g, "'")
   .email({tlds: false, allowUnicode: false})
   .messages({'string.empty': authStrings.email.required, 'string.email': authStrings.email.invalid});
 

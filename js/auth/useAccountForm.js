@@ -6,7 +6,7 @@ import {getAccountErrorMessage} from './accountErrors';
 
 const EMAIL_ERRORS = {
   email_taken: {name: 'email', message: authStrings.email.taken},
-  // The server's email syntax is slightly stricter than the form's.
+  // The server's email syntax can differ from the form's in rare cases.
   validation_failed: {name: 'email', message: authStrings.email.invalid},
 };
 

@@ -5,40 +5,27 @@ import {EmailField} from '../auth/EmailField';
 import {useAccountAction} from '../auth/useAccountAction';
 import {useAccountForm} from '../auth/useAccountForm';
 import {useConfirmationBanner} from '../auth/useConfirmationBanner';
-import {Banner, Button, FormScreen, Header, Text, useSnackbar} from '../components';
+import {Banner, Button, FormScreen, Header, Text} from '../components';
 import {settingsStrings} from '../strings/settings';
-import {useApiClient, useLogbook, useUser} from '../sync';
-import {closeScreen} from './closeScreen';
+import {useApiClient, useUser} from '../sync';
 import {CURRENT_PASSWORD_ERRORS, CurrentPasswordField, getCurrentPasswordSchema} from './CurrentPasswordField';
+import {useCredentialChange} from './useCredentialChange';
 
 const strings = settingsStrings.email;
 
 /** An unconfirmed email is replaced at once. A confirmed one needs the password, and stays until the link is opened. */
-export function ChangeEmailScreen({navigation}) {
+export function ChangeEmailScreen() {
   const client = useApiClient();
   const {email, emailConfirmed, pendingEmail, hasPassword} = useUser();
-  const {applyServerUser, sync} = useLogbook();
-  const showSnackbar = useSnackbar();
+  const completeChange = useCredentialChange();
   const banner = useConfirmationBanner();
   const needsCurrentPassword = emailConfirmed && hasPassword;
 
-  async function saveEmail(values) {
-    try {
-      await applyServerUser(await changeEmail(client, values));
-    } catch (error) {
-      // Another phone has confirmed the email or set a password since this one synced.
-      if (error.code === 'current_password_required') {
-        await sync();
-      }
-      throw error;
-    }
-    closeScreen(navigation);
-    showSnackbar(values.email === email ? strings.changeCancelled(email) : strings.sent(values.email));
-  }
-
   // The server cancels a pending change when it receives the current email.
-  const cancellation = useAccountAction(() => saveEmail({email}));
-  const cancelAction = {label: strings.cancelChange, onPress: () => cancellation.isPending || cancellation.mutate()};
+  const cancellation = useAccountAction(() =>
+    completeChange(changeEmail(client, {email}), strings.changeCancelled(email)),
+  );
+  const cancelAction = {label: strings.cancelChange, onPress: cancellation.mutate};
   const {control, setFocus, submit, isSubmitting, submitError} = useAccountForm({
     schema: Joi.object({
       email: emailSchema.invalid(email).messages({'any.invalid': strings.unchanged}),
@@ -46,7 +33,7 @@ export function ChangeEmailScreen({navigation}) {
     }),
     defaultValues: {email: emailConfirmed ? '' : email, currentPassword: ''},
     errorsByCode: CURRENT_PASSWORD_ERRORS,
-    onSubmit: saveEmail,
+    onSubmit: values => completeChange(changeEmail(client, values), strings.sent(values.email)),
   });
 
   return (

@@ -3,37 +3,21 @@ import {changePassword} from '../api/account';
 import {newPasswordSchema} from '../auth/credentialSchemas';
 import {PasswordField} from '../auth/PasswordField';
 import {useAccountForm} from '../auth/useAccountForm';
-import {Button, FormScreen, Header, Text, useSnackbar} from '../components';
+import {Button, FormScreen, Header, Text} from '../components';
 import {settingsStrings} from '../strings/settings';
-import {useApiClient, useLogbook, useUser} from '../sync';
-import {closeScreen} from './closeScreen';
+import {useApiClient, useUser} from '../sync';
 import {CURRENT_PASSWORD_ERRORS, CurrentPasswordField, getCurrentPasswordSchema} from './CurrentPasswordField';
+import {useCredentialChange} from './useCredentialChange';
 
 const strings = settingsStrings.password;
 
 /** With `route.params.isRecovery` an emailed link has just been opened, and stands in for the current password. */
-export function ChangePasswordScreen({navigation, route}) {
+export function ChangePasswordScreen({route}) {
   const client = useApiClient();
   const {email, hasPassword} = useUser();
-  const {applyServerUser, sync} = useLogbook();
-  const showSnackbar = useSnackbar();
+  const completeChange = useCredentialChange();
   const isRecovery = route.params?.isRecovery;
   const needsCurrentPassword = hasPassword && !isRecovery;
-
-  async function savePassword(values) {
-    try {
-      await applyServerUser(await changePassword(client, values));
-    } catch (error) {
-      // The link was opened too long ago, or another phone has set a password since this one synced.
-      if (error.code === 'current_password_required') {
-        navigation.setParams({isRecovery: false});
-        await sync();
-      }
-      throw error;
-    }
-    closeScreen(navigation);
-    showSnackbar(strings.saved);
-  }
 
   const {control, setFocus, submit, isSubmitting, submitError} = useAccountForm({
     schema: Joi.object({
@@ -42,7 +26,7 @@ export function ChangePasswordScreen({navigation, route}) {
     }),
     defaultValues: {currentPassword: '', newPassword: ''},
     errorsByCode: CURRENT_PASSWORD_ERRORS,
-    onSubmit: savePassword,
+    onSubmit: values => completeChange(changePassword(client, values), strings.saved),
   });
   const title = hasPassword ? strings.changeTitle : strings.setTitle;
 

@@ -23,7 +23,9 @@ export function ProfileCard() {
           </Text>
         </View>
         <View style={styles.texts}>
-          <Text variant="section">{fullName}</Text>
+          <Text variant="section" numberOfLines={2}>
+            {fullName}
+          </Text>
           <Text variant="secondary" color="textSecondary">
             {registration}
           </Text>

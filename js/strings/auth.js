@@ -48,7 +48,7 @@ export const authStrings = {
     subtitle: 'It’s free, and setting up takes about a minute.',
     submit: 'Create account',
     signInInstead: 'Sign in with this email',
-    privacy: 'How Cuspid handles your information',
+    privacy: 'How your data is handled',
   },
 
   requestLink: {
@@ -66,13 +66,13 @@ export const authStrings = {
   checkEmail: {
     title: 'Check your email',
     sentTo: email => `We’ve sent a link to ${email}`,
-    openToSignIn: 'Open it on this phone to sign in',
-    openToRecover: 'Open it on this phone to choose a new password',
-    validity: 'It works once, for 15 minutes.',
+    open: 'Open it on this phone',
+    signInOutcome: 'It signs you in, and works once within 15 minutes.',
+    recoveryOutcome: 'Then choose a new password. It works once within 15 minutes.',
     missing: 'Can’t see it?',
-    missingAdvice: 'Give it a minute, then look in your junk folder.',
+    missingAdvice: 'Look in your junk folder.',
     resend: 'Send it again',
-    resent: 'We’ve sent a new link. Use the latest email.',
+    resent: 'We’ve sent a new link.',
     changeEmail: 'Use a different email',
   },
 

@@ -1,6 +1,7 @@
 export const privacyStrings = {
   title: 'Privacy',
-  summary: 'Your logbook is yours. Cuspid has no ads, doesn’t track how you use it and doesn’t sell your information.',
+  summary:
+    'Your logbook is yours. Cuspid has no ads and no marketing trackers, and you can take your records with you at any time.',
   sections: [
     {
       icon: 'notebook-outline',
@@ -15,12 +16,12 @@ export const privacyStrings = {
     {
       icon: 'eye-outline',
       title: 'Who sees it',
-      text: 'Cuspid sends nothing to Ahpra or the Dental Board: you choose who gets an export. When you book a course, its provider can see that you’ve booked. Cuspid emails you only the links that sign you in or confirm something about your account.',
+      text: 'Cuspid sends nothing to Ahpra or the Dental Board: you choose who gets an export. When you book a course, its provider receives your booking and attendance. Cuspid emails you only about signing in and changes to your account.',
     },
     {
       icon: 'camera-outline',
       title: 'Camera and location',
-      text: 'The camera is used only to scan codes and photograph evidence. If you allow location, your position is saved with an activity when you scan its code, and at no other time. Photos are kept as you attach them, including any location recorded in the file.',
+      text: 'The camera is used only to scan codes and photograph evidence. On Android, Google’s ML Kit reads codes on your phone and may send Google diagnostics, but not pictures. If you allow location, your position is saved with an activity when you scan its code, and at no other time. Photos are kept as you attach them, including any location recorded in the file.',
     },
     {
       icon: 'bug-outline',
@@ -31,7 +32,7 @@ export const privacyStrings = {
     {
       icon: 'trash-can-outline',
       title: 'Deleting your account',
-      text: 'You can export your records or delete your account at any time. Deleting erases your records straight away. Your files and our backups of them are gone within 30 days.',
+      text: 'You can export your records or delete your account at any time. Deleting erases your records straight away. Your files, and every backup, are gone within 30 days.',
     },
   ],
 };

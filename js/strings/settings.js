@@ -50,7 +50,7 @@ export const settingsStrings = {
 
   privacy: {
     title: 'Privacy',
-    page: 'How Cuspid handles your information',
+    page: 'How your data is handled',
     crashReports: 'Send crash reports',
     crashReportsDescription: 'They never include your records',
     crashReportsFailed: 'Couldn’t change crash reports. Try again.',
@@ -83,7 +83,7 @@ export const settingsStrings = {
     previousHours: hours => `was ${formatHours(hours)}`,
     confirmTitle: 'Change your required hours?',
     change: ({cycle, previous, next}) =>
-      `${formatCycleYears(cycle)}: ${formatRequirement(next)}, was ${formatRequirement(previous)}`,
+      `${formatCycleYears(cycle)}: ${formatRequirement(next)} (was ${formatRequirement(previous)})`,
     confirm: 'Save changes',
     saved: 'Profile saved',
   },

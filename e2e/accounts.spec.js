@@ -1,0 +1,95 @@
+const {createEmail, expect, expectAccessible, test} = require('./fixtures');
+const {
+  SIGN_IN_SUBJECT,
+  createConfirmedUser,
+  fillField,
+  openSettings,
+  requestSignInLink,
+  signIn,
+} = require('./support/accountScreens');
+const {pressButton} = require('./support/activityScreens');
+
+const NEW_PASSWORD = 'incisor canine premolar';
+
+test('an emailed link creates the account and signs in, once', async ({page, phone, api}) => {
+  const email = createEmail();
+  await phone.openApp();
+  await fillField(page, 'Email', email);
+  await pressButton(page, 'Email me a sign-in link');
+  await expect(page.getByRole('heading', {name: 'Check your email'})).toBeVisible();
+  await expectAccessible(page);
+  const {link} = await api.waitForMail(email, {subject: SIGN_IN_SUBJECT});
+
+  await phone.openLink(link);
+
+  await expect(page.getByRole('heading', {name: 'About you'})).toBeVisible();
+  await expect(page.getByText('Opening your link')).toBeHidden();
+  await phone.openLink(link);
+  await expect(page.getByRole('heading', {name: 'This link has already been used'})).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a forgotten password is replaced through a link that starts the app', async ({page, phone, api}) => {
+  const user = await createConfirmedUser(api);
+  await phone.openApp();
+  await signIn(page, {email: user.email, password: 'not-my-password'});
+  await expect(page.getByRole('alert')).toContainText('That email and password don’t match.');
+
+  await pressButton(page, 'Forgot password?');
+  await pressButton(page, 'Email me a link');
+  await phone.restartApp({url: (await api.waitForMail(user.email, {subject: SIGN_IN_SUBJECT})).link});
+  await fillField(page, 'New password', NEW_PASSWORD);
+  await pressButton(page, 'Save password');
+
+  await expect(page.getByRole('heading', {name: 'No activities yet'})).toBeVisible();
+  expect(await api.signIn({email: user.email, password: NEW_PASSWORD})).toHaveProperty('accessToken');
+  await expect(api.signIn(user)).rejects.toThrow('invalid_credentials');
+});
+
+test('a corrected email is confirmed by its link, and the password still works', async ({page, phone, api}) => {
+  const user = await api.createUser();
+  const email = createEmail();
+  await phone.openApp({user});
+
+  await pressButton(page, 'Change email');
+  await fillField(page, 'New email', email);
+  await pressButton(page, 'Send confirmation link');
+  await expect(page.getByText(`Confirmation link sent to ${email}`)).toBeVisible();
+  await phone.openLink((await api.waitForMail(email)).link);
+
+  await expect(page.getByText('Your email is confirmed')).toBeVisible();
+  await expect(page.getByText('Confirm your email')).toHaveCount(0);
+  expect(await api.signIn({email, password: user.password})).toHaveProperty('accessToken');
+});
+
+test('another user’s link switches accounts only after a question', async ({page, phone, api}) => {
+  const otherUser = await api.createUser({activities: [{title: 'Implant planning'}]});
+  await phone.openApp({user: await api.createUser({activities: [{title: 'CPR refresher'}]})});
+  await expect(page.getByText('CPR refresher')).toBeVisible();
+
+  await phone.openLink(await requestSignInLink(api, otherUser.email));
+  await pressButton(page, 'Switch accounts');
+
+  await expect(page.getByText('Implant planning')).toBeVisible();
+  await expect(page.getByText('CPR refresher')).toHaveCount(0);
+});
+
+test('deleting the account erases it on the server and the phone', async ({page, phone, api}) => {
+  const user = await api.createUser({activities: [{title: 'CPR refresher'}]});
+  await phone.openApp({user});
+  await openSettings(page);
+  await expect(page.getByText('Everything is backed up')).toBeVisible();
+  await expectAccessible(page);
+
+  await pressButton(page, 'Delete account');
+  await expect(page.getByRole('heading', {name: 'Export your records first'})).toBeVisible();
+  await expectAccessible(page);
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete permanently');
+
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await expect(api.request('GET', '/me', {user})).rejects.toThrow('account_deleted');
+  await phone.restartApp();
+  await signIn(page, user);
+  await expect(page.getByRole('alert')).toContainText('That email and password don’t match.');
+});
