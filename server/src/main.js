@@ -8,10 +8,13 @@ import {startWorker} from './jobs/worker.js';
 import {createLogger} from './logger.js';
 import {waitForShutdownSignal} from './shutdown.js';
 
+// Longer than a query can wait for the row lock of a server that has vanished.
+const QUERY_TIMEOUT_MS = 40_000;
+
 async function runServer() {
   const config = loadConfig(process.env);
   const logger = createLogger(config.logLevel);
-  const database = connectDatabase(config.databaseUrl, logger);
+  const database = connectDatabase(config.databaseUrl, logger, {queryTimeoutMs: QUERY_TIMEOUT_MS});
   const pendingMigrations = await listPendingMigrations(database);
   if (pendingMigrations.length > 0) {
     throw new Error(`The database lacks the migrations ${pendingMigrations.join(', ')}. Run \`npm run migrate\`.`);

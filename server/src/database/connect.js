@@ -1,10 +1,9 @@
 import {promisify} from 'node:util';
 import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
+import {TimeLimitedClient} from './TimeLimitedClient.js';
 
 const CONNECTION_TIMEOUT_MS = 20_000;
-// Without a delay of its own, a query waits the system's two hours to find that the database's host has vanished.
-const KEEP_ALIVE_DELAY_MS = 10_000;
 // A server whose host vanishes leaves its transactions open, and their row locks would block the other servers.
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
@@ -32,15 +31,19 @@ function createDialectPool(pool) {
   };
 }
 
-/** @returns {{db: Kysely, pool: pg.Pool, close: () => Promise<void>}} */
-export function connectDatabase(databaseUrl, logger) {
+/**
+ * @param {{queryTimeoutMs?: number}} [options] Without a timeout, a query may run as long as a migration needs.
+ * @returns {{db: Kysely, pool: pg.Pool, close: () => Promise<void>}}
+ */
+export function connectDatabase(databaseUrl, logger, {queryTimeoutMs} = {}) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: createTypeParsers(),
+    // statement_timeout makes a reachable database give up too, so that no query outlives its closed connection.
+    ...(queryTimeoutMs && {Client: TimeLimitedClient, queryTimeoutMs, statement_timeout: queryTimeoutMs}),
   });
   // A dropped connection emits 'error' on its client, and also on the pool when idle. Unhandled, either ends the process.
   pool.on('connect', client => client.on('error', error => logger.warn({err: error}, 'database connection lost')));

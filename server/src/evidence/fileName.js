@@ -10,13 +10,16 @@ const EXTENSIONS = {
 const ALL_EXTENSIONS = Object.values(EXTENSIONS).flat();
 
 /**
- * Returns `name` as a file name that is safe to show and to save: no directories, no control or bidirectional
+ * Returns `name` as a file name that is safe to show and to save: no leading dot or path separator, no control or bidirectional
  * formatting characters, and an extension that matches `mimeType`, by which other apps will open the file.
  */
 export function normalizeFileName(name, mimeType) {
-  const baseName = path.win32
-    .basename(`/${name.toWellFormed().normalize()}`)
+  const baseName = name
+    .toWellFormed()
+    .normalize()
     .replace(/[\p{Control}\p{Bidi_Control}]/gu, '')
+    .replace(/^[./\\\s]+/, '')
+    .replace(/[/\\]/g, '-')
     .trim();
   const extension = path.extname(baseName);
   const stem = ALL_EXTENSIONS.includes(extension.toLowerCase()) ? path.basename(baseName, extension) : baseName;

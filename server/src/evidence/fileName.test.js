@@ -5,8 +5,10 @@ describe('normalizeFileName', () => {
   it.each([
     ['Nguyễn – CPR 2026.PDF', 'Nguyễn – CPR 2026.PDF'],
     ['Cafe\u0301.pdf', 'Café.pdf'],
-    ['../../certificates/CPR.pdf', 'CPR.pdf'],
-    ['C:\\Users\\mia\\CPR.pdf', 'CPR.pdf'],
+    ['CPR 12/03/2026.pdf', 'CPR 12-03-2026.pdf'],
+    ['../../certificates/CPR.pdf', 'certificates-CPR.pdf'],
+    ['..\\mia\\CPR.pdf', 'mia-CPR.pdf'],
+    ['..', 'Evidence.pdf'],
     ['CPR\0\r\n\u202e.pdf', 'CPR.pdf'],
     ['Scan 12.03.2026', 'Scan 12.03.2026.pdf'],
     ['Scan.jpg', 'Scan.pdf'],

@@ -5,6 +5,8 @@ import {fileTypeFromBuffer} from 'file-type';
 import {InvalidFileError} from './InvalidFileError.js';
 
 const HEADER_BYTES = 4096;
+// Some certificate generators print whitespace or a warning first. PDF readers look this far for the header.
+const PDF_HEADER_SEARCH_BYTES = 1024;
 const MIME_TYPE_ALIASES = {
   'image/apng': 'image/png',
   'image/heif': 'image/heic',
@@ -18,9 +20,8 @@ const MIME_TYPE_ALIASES = {
  */
 export async function detectMimeType(filePath) {
   const header = await buffer(createReadStream(filePath, {end: HEADER_BYTES - 1}));
-  // Some certificate generators print whitespace before the PDF header, which PDF readers accept.
-  const isPdf = /^\s*%PDF-/.test(header.toString());
-  const detectedType = isPdf ? 'application/pdf' : (await fileTypeFromBuffer(header))?.mime;
+  const hasPdfHeader = header.subarray(0, PDF_HEADER_SEARCH_BYTES).includes('%PDF-');
+  const detectedType = (await fileTypeFromBuffer(header))?.mime ?? (hasPdfHeader ? 'application/pdf' : undefined);
   const mimeType = MIME_TYPE_ALIASES[detectedType] ?? detectedType;
   if (!EVIDENCE_MIME_TYPES.includes(mimeType)) {
     const message = `file must be one of ${EVIDENCE_MIME_TYPES.join(', ')}, received ${mimeType ?? 'an unknown type'}`;

@@ -44,6 +44,7 @@ describe('inspectFile', () => {
     ['a PDF', buildPdf, 'application/pdf'],
     ['a PDF with only an owner password', () => buildPdf({ownerPassword: 'owner'}), 'application/pdf'],
     ['a PDF with a blank line before its header', () => concatenateBytes('\r\n', buildPdf()), 'application/pdf'],
+    ['a PDF with a warning before its header', () => concatenateBytes('Warning: x\n', buildPdf()), 'application/pdf'],
     ['a PDF with HTML after its end', () => concatenateBytes(buildPdf(), '\n<html></html>'), 'application/pdf'],
     ['a JPEG', buildJpeg, 'image/jpeg'],
     ['a PNG', buildTransparentPng, 'image/png'],
@@ -54,6 +55,11 @@ describe('inspectFile', () => {
 
   it.each([
     ['an executable', buildExecutable, 'unsupported_file_type'],
+    [
+      'an executable that contains a PDF',
+      () => concatenateBytes(buildExecutable(), buildPdf()),
+      'unsupported_file_type',
+    ],
     ['an empty file', () => '', 'unsupported_file_type'],
     ['an SVG image', () => '<svg xmlns="http://www.w3.org/2000/svg"/>', 'unsupported_file_type'],
     ['a truncated PDF', async () => truncateBytes(await buildPdf()), 'pdf_damaged'],

@@ -11,9 +11,9 @@ const SYSTEM_ERROR_CODES = [
   'EPIPE',
   'ETIMEDOUT',
 ];
-// The SQLSTATE classes are connection exception, transaction rollback, insufficient resources and server shutdown.
+// The SQLSTATE classes are connection exception, transaction rollback, insufficient resources and operator intervention.
 // 25006 is a write to a former primary after a failover, and 25P03 the timeout of an idle transaction.
-const SQLSTATE_PATTERN = /^(08|40|53|57P|25006|25P03)/;
+const SQLSTATE_PATTERN = /^(08|40|53|57|25006|25P03)/;
 // pg gives these errors no code.
 const MESSAGE_PATTERN = /^(Connection terminated|timeout exceeded when trying to connect)|is not queryable$/;
 
