@@ -6,7 +6,7 @@ const LOGO_ATTACHMENT = {cid: 'logo@cuspid', path: fileURLToPath(new URL('logo.p
 function renderLinkHtml({url, action, validity}) {
   return html`<a
       href="${url}"
-      style="display: block; padding: 14px; border-radius: 26px; background: #0a7373; font-weight: 600; text-align: center; text-decoration: none; color: #ffffff"
+      style="display: block; margin-top: 24px; padding: 14px; border-radius: 26px; background: #0a7373; font-weight: 600; text-align: center; text-decoration: none; color: #ffffff"
       >${action}</a
     >
     <p style="margin: 12px 0 24px; font-size: 14px; text-align: center; color: #5d6975">${validity}</p>
@@ -42,7 +42,7 @@ function renderHtml({subject, heading, introduction, link, footnote}) {
           <tr>
             <td style="padding: 28px; border-radius: 0 0 20px 20px; background: #ffffff">
               <h1 style="margin: 0 0 12px; font-size: 24px; line-height: 30px">${heading}</h1>
-              <p style="margin: 0 0 24px">${introduction}</p>
+              <p style="margin: 0">${introduction}</p>
               ${link && renderLinkHtml(link)}
             </td>
           </tr>
