@@ -10,7 +10,7 @@ import {Text} from './Text';
  * A bottom sheet. The backdrop and Android's back button call `onDismiss`. It is not a native modal, so a system
  * picker can open while it closes. `children` render in a portal, outside the calling screen's route and form contexts.
  */
-export function Sheet({isVisible, title, message, onDismiss, children}) {
+export function Sheet({isVisible, title, label = title, message, onDismiss, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
@@ -28,7 +28,7 @@ export function Sheet({isVisible, title, message, onDismiss, children}) {
         overlayAccessibilityLabel={commonStrings.close}
         style={styles.wrapper}
         contentContainerStyle={styles.container}>
-        <View role="dialog" aria-modal aria-label={title} style={styles.sheet}>
+        <View role="dialog" aria-modal aria-label={label} style={styles.sheet}>
           <ScrollView contentContainerStyle={[styles.content, {paddingBottom: spacing.lg + insets.bottom}]}>
             {title ? (
               <Text role="heading" variant="headline">

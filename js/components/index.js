@@ -30,6 +30,7 @@ export {SearchBar} from './SearchBar';
 export {Sheet} from './Sheet';
 export {Skeleton, SkeletonList} from './Skeleton';
 export {SnackbarProvider, useSnackbar, useSnackbarHeight} from './SnackbarProvider';
+export {SwitchRow} from './SwitchRow';
 export {Text} from './Text';
 export {Touchable} from './Touchable';
 export {useAnimationDuration} from './useAnimationDuration';
