@@ -47,7 +47,7 @@ function startServerProcess({name, args, env, readyUrl, stdout = 'inherit'}) {
     await exited;
   }
 
-  return {name, exited, waitUntilReady, stop};
+  return {name, pid: child.pid, exited, waitUntilReady, stop};
 }
 
 function getLoopbackUrl(port) {

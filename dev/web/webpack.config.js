@@ -3,12 +3,13 @@ const webpack = require('webpack');
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
-module.exports = {
-  mode: 'development',
+/** @param {'development' | 'production'} mode */
+const createWebpackConfig = mode => ({
+  mode,
   context: PROJECT_DIRECTORY,
   entry: {app: './dev/web/index.js', controls: './dev/web/controls/index.js'},
   output: {path: path.join(PROJECT_DIRECTORY, 'build/preview'), publicPath: '/'},
-  devtool: 'cheap-module-source-map',
+  devtool: mode === 'development' && 'cheap-module-source-map',
   cache: {
     type: 'filesystem',
     cacheDirectory: path.join(PROJECT_DIRECTORY, 'build/cache/webpack'),
@@ -32,15 +33,20 @@ module.exports = {
         loader: 'babel-loader',
         options: {
           configFile: false,
+          envName: mode,
           presets: [['module:@react-native/babel-preset', {disableImportExportTransform: true}]],
         },
       },
       {test: /\.(png|jpg|ttf)$/, type: 'asset/resource'},
     ],
   },
-  plugins: [new webpack.DefinePlugin({__DEV__: true})],
+  plugins: [new webpack.DefinePlugin({__DEV__: mode === 'development'})],
   // These libraries load optional peer dependencies inside try/catch.
   ignoreWarnings: [{module: /react-native-(paper|gesture-handler|screens)|vector-icons/, message: /Can't resolve/}],
+  // Size budgets are for sites that load over a network.
+  performance: false,
   stats: 'errors-warnings',
   infrastructureLogging: {level: 'warn'},
-};
+});
+
+module.exports = {createWebpackConfig};

@@ -1,13 +1,15 @@
 // Serves the preview on PORT and forwards /api to API_URL. With --no-watch it builds once and never reloads the page.
+// With --production it builds without React's development checks, for benchmarks.
 const path = require('node:path');
 const {text} = require('node:stream/consumers');
 const webpack = require('webpack');
 const WebpackDevServer = require('webpack-dev-server');
-const webpackConfig = require('../webpack.config');
+const {createWebpackConfig} = require('../webpack.config');
 const {createPdfPrinter} = require('./pdfPrinter');
 
 const {PORT, API_URL} = process.env;
 const isWatching = !process.argv.includes('--no-watch');
+const webpackConfig = createWebpackConfig(process.argv.includes('--production') ? 'production' : 'development');
 const pdfPrinter = createPdfPrinter();
 
 function servePackage(name, publicPath) {
