@@ -25,7 +25,7 @@ function createProject({displayName, platform, testMatch, testPathIgnorePatterns
     },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/setUpEnvironment.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.js', '<rootDir>/test/setup/limitActChecks.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.js'],
   };
 }
 

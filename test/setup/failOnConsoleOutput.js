@@ -7,6 +7,8 @@ const LIBRARY_MESSAGES = [
   'InteractionManager has been deprecated',
   // @react-navigation/bottom-tabs sets internal state on a 32 ms timer after each tab change, which no test can await.
   'An update to BottomTabView inside a test was not wrapped in act',
+  // FlatList recalculates its rendered rows on a 50 ms timer after each update, which no test can await either.
+  'An update to VirtualizedList inside a test was not wrapped in act',
 ];
 const recordedMessages = [];
 
