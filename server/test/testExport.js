@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {readdir} from 'node:fs/promises';
 import {getCycleForDate} from 'cpd-rules';
 import {PDFDocument} from '@cantoo/pdf-lib';
 
@@ -30,4 +31,18 @@ export async function buildExportForm(activities, {summaryPageCount = 1, summary
 /** Returns the response. `options` are those of `buildExportForm`. */
 export async function startTestExport(client, activities, options) {
   return client.post('/evidence-exports', await buildExportForm(activities, options));
+}
+
+/** Runs an export to its end with the jobs of `context`, and returns its status with the `bytes` of each part. */
+export async function runTestExport(context, client, activities, options) {
+  const path = `/evidence-exports/${(await startTestExport(client, activities, options)).body.id}`;
+  await context.runJobs();
+  const {body} = await client.get(path);
+  const downloadPart = async (part, index) => ({...part, bytes: (await client.get(`${path}/parts/${index + 1}`)).body});
+  return {...body, path, parts: await Promise.all(body.parts.map(downloadPart))};
+}
+
+/** Lists the stored summaries and parts of every user. */
+export function listStoredExportFiles({config}) {
+  return readdir(`${config.storage.directory}/exports`);
 }

@@ -15,7 +15,8 @@ export function createProcessPool(workerUrl, logger) {
     maxThreads: 1,
     idleTimeout: IDLE_TIMEOUT_MS,
     execArgv: [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
-    env: {},
+    // glibc otherwise raises this threshold, and then keeps the memory of freed file buffers.
+    env: {MALLOC_MMAP_THRESHOLD_: String(128 * 1024)},
   });
   pool.on('error', error => logger.warn({err: error}, 'idle child process exited'));
   return pool;

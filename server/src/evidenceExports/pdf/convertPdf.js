@@ -85,7 +85,6 @@ async function addPage(document, sourcePage, copy) {
   const rotationMatrix = getRotationMatrix(getInheritedEntry(sourcePage, 'Rotate')?.asNumber?.() ?? 0);
   const {page, box} = addEvidencePage(document, transformBox(visibleBox, rotationMatrix));
   const matrix = getMappingMatrix(visibleBox, box, rotationMatrix);
-  page.drawRectangle({...box, borderColor: COLORS.divider, borderWidth: 1});
   page.pushOperators(
     pushGraphicsState(),
     rectangle(box.x, box.y, box.width, box.height),
@@ -96,6 +95,7 @@ async function addPage(document, sourcePage, copy) {
   );
   await flattenAnnotations(sourcePage, {page, copy, matrix});
   page.pushOperators(popGraphicsState());
+  page.drawRectangle({...box, borderColor: COLORS.divider, borderWidth: 0.5});
 }
 
 /** The pages of a dynamic XFA form or a portfolio hold only a request to open the file in Adobe's reader. */

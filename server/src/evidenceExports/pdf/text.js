@@ -1,10 +1,12 @@
 import fontkit from '@cantoo/fontkit';
-import {degrees, drawText as createTextOperators, PDFName} from '@cantoo/pdf-lib';
+import {degrees, drawText as createTextOperators} from '@cantoo/pdf-lib';
 import {splitFontRuns, splitGraphemes} from './fonts.js';
 
 /** @typedef {{size: number, weight?: 400 | 700, color?: import('@cantoo/pdf-lib').Color}} TextStyle */
 
 const ALIGNMENT_FACTORS = {left: 0, center: 0.5, right: 1};
+/** `ccmp` would split a Vietnamese letter into marks, which pdf-lib does not position. */
+const FONT_FEATURES = Object.freeze({ccmp: false, liga: false});
 const NO_ROTATION = {rotate: degrees(0), xSkew: degrees(0), ySkew: degrees(0)};
 
 const embeddedFontsByDocument = new WeakMap();
@@ -16,14 +18,17 @@ async function embedFace(document, {name, bytes}) {
   }
   const fontsByName = embeddedFontsByDocument.get(document);
   if (!fontsByName.has(name)) {
-    fontsByName.set(name, await document.embedFont(bytes, {subset: true}));
+    fontsByName.set(name, await document.embedFont(bytes, {subset: true, features: FONT_FEATURES}));
   }
   return fontsByName.get(name);
 }
 
 /** pdf-lib applies no kerning, so a run is as wide as the sum of its glyphs. */
 function measureRun({text, face: {font}}, size) {
-  return (font.layout(text).glyphs.reduce((total, glyph) => total + glyph.advanceWidth, 0) * size) / font.unitsPerEm;
+  return (
+    (font.layout(text, FONT_FEATURES).glyphs.reduce((total, glyph) => total + glyph.advanceWidth, 0) * size) /
+    font.unitsPerEm
+  );
 }
 
 /** @param {TextStyle} style */
@@ -59,8 +64,9 @@ export async function drawText(page, text, {x, y, size, weight = 400, color, ali
   let runX = x - measureText(text, {size, weight}) * ALIGNMENT_FACTORS[align];
   for (const run of splitFontRuns(text, weight)) {
     const font = await embedFace(page.doc, run.face);
-    page.node.setFontDictionary(PDFName.of(run.face.name), font.ref);
-    const options = {...NO_ROTATION, font: run.face.name, size, color, x: runX, y};
+    // A copied page can already hold another subset of the same font, so the key must be new.
+    const fontKey = page.node.newFontDictionary('Text', font.ref);
+    const options = {...NO_ROTATION, font: fontKey, size, color, x: runX, y};
     page.pushOperators(...createTextOperators(font.encodeText(run.text), options));
     runX += measureRun(run, size);
   }
