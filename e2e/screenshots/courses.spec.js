@@ -83,13 +83,16 @@ test('bookings', async ({page, phone, api, capture}) => {
   await createBookedCourse(api, user, {title: 'Clear aligner planning', offsetHours: [-1, 1], hours: 2});
   await createBookedCourse(api, user, {title: 'Sleep apnoea appliances', offsetHours: [-72, -71], hours: 1});
   await createBookedCourse(api, user, {title: 'Laser dentistry', offsetHours: [960, 961], published: false});
-  await phone.openApp({user});
+  await phone.openApp({user, permissions: {notifications: 'granted'}});
   await capture('ended-booking-prompt', {scrollTo: page.getByRole('button', {name: 'Log hours'})});
 
   await page.getByRole('tab', {name: 'Courses'}).click();
   await page.getByRole('button', {name: 'My bookings'}).click();
   await capture('bookings');
   await capture('bookings-past', {scrollTo: page.getByRole('button', {name: 'Log hours'})});
+
+  await phone.goOffline();
+  await capture('bookings-offline', {scrollTo: page.getByText('You’re offline. Last updated').last()});
 });
 
 test('bookings without results', async ({page, phone, api, capture}) => {

@@ -65,6 +65,14 @@ test('a code scanned offline', async ({page, phone, api, capture}) => {
   await capture('kept-code-confirmation');
 });
 
+test('a code while the server is failing', async ({page, phone, api, capture}) => {
+  await page.route('**/api/scans/preview', route => route.fulfill({status: 503, json: {error: 'service_unavailable'}}));
+  await openScan({page, phone}, {user: await api.createUser()});
+  await phone.showCode((await createCourse(api)).qrText);
+  await expect(page.getByText('Couldn’t verify this code')).toBeVisible();
+  await capture('server-error');
+});
+
 test('camera permission denied', async ({page, phone, api, capture}) => {
   await openScan({page, phone}, {user: await api.createUser(), permissions: {camera: 'blocked'}});
   await expect(page.getByText('Camera access is off')).toBeVisible();

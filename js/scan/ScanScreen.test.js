@@ -198,6 +198,12 @@ describe('a code that is already logged', () => {
     expect(screen.getByRole('heading', {name: SCANNED_ACTIVITY.title})).toBeOnTheScreen();
   });
 
+  test('says so while its entry has not reached this phone', async () => {
+    const {showCode} = await openScanScreen({routes: {'POST /scans/preview': answerAlreadyLogged}});
+    await showCode();
+    expect(screen.getByText(/The entry will open as soon as this phone has synced/)).toBeOnTheScreen();
+  });
+
   test('on another phone opens its entry after a sync', async () => {
     const {api, showCode} = await openScanScreen({routes: {'POST /scans/preview': answerAlreadyLogged}});
     api.database.putActivity(SCANNED_ACTIVITY);

@@ -56,9 +56,9 @@ export const scanStrings = {
   saved: {
     title: 'Saved to your logbook',
     message: activity => `${activity.title} · ${courseStrings.formatCategoryHours(activity)}`,
-    progress: ({countedHours, requiredHours}, cycle) =>
+    progress: ({countedHours, totalHours, requiredHours}, cycle) =>
       countedHours < requiredHours
-        ? `${formatNumber(countedHours)} of ${formatNumber(requiredHours)} hours for ${formatCycleYears(cycle)}`
+        ? `${formatNumber(countedHours)} of ${formatNumber(requiredHours)} hours ${countedHours < totalHours ? 'count towards' : 'for'} ${formatCycleYears(cycle)}`
         : `Hours met for ${formatCycleYears(cycle)}`,
     viewActivity: 'View activity',
     done: 'Done',

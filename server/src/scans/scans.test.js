@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {setUpTestContext} from '../../test/testContext.js';
 import {createTestCourse, getCourseTimes} from '../../test/testCourse.js';
+import {createTestActivity, createTestEvidence} from '../../test/testLogbook.js';
 import {createTestUser} from '../../test/testUser.js';
 import {signQrPayload} from './qrSignature.js';
 
@@ -25,19 +26,15 @@ async function listActivities() {
   return (await client.get('/activities')).body.items;
 }
 
-async function createManualActivity(overrides) {
-  const {body} = await client.post('/activities', {
-    id: randomUUID(),
+function createManualActivity(overrides) {
+  const fields = {
     title: 'My notes from the day',
-    type: 'other',
     category: 'non_clinical',
     startDate: '2027-01-11',
     endDate: '2027-01-11',
     hours: 3,
-    updatedAt: context.clock.now().toISOString(),
-    ...overrides,
-  });
-  return body;
+  };
+  return createTestActivity(client, {...fields, ...overrides});
 }
 
 describe('POST /scans/preview', () => {
@@ -169,6 +166,15 @@ describe('POST /scans', () => {
     expect(await listActivities()).toMatchObject([
       {id, title: course.title, hours: 6.5, category: 'clinical', verified: true, notes: 'Ask about glide paths'},
     ]);
+  });
+
+  test('keeps the evidence of a replaced entry', async () => {
+    const manualActivity = await createManualActivity({courseId: course.id});
+    const evidence = await createTestEvidence(client, manualActivity);
+
+    const {body} = await client.post('/scans', {...payload, replaceActivityId: manualActivity.id});
+
+    expect(body.evidence).toEqual([evidence]);
   });
 
   test('does not replace an entry that is not for the course', async () => {
