@@ -141,6 +141,17 @@ describe.each(listCases(route => route.jsonSchema))('the JSON body of %s', (name
     expect((await sendBody('['.repeat(50_000) + ']'.repeat(50_000))).status).toBe(422);
   });
 
+  it.each(Object.entries(route.jsonSchema.properties))(
+    'gets 422 naming %s when that has a wrong type',
+    async (field, schema) => {
+      const wrongValue = [resolveSchema(schema).type].flat().includes('string') ? 7 : 'text';
+
+      const {status, body} = await sendBody({...buildValidBody(), [field]: wrongValue});
+
+      expect([status, Object.keys(body.fields)]).toEqual([422, [field]]);
+    },
+  );
+
   it('never causes a server error with an unusual value in one field', async () => {
     const failures = [];
     for (const field of Object.keys(route.jsonSchema.properties)) {
@@ -175,5 +186,19 @@ describe.each(listCases(route => route.isMultipart))('the multipart body of %s',
     const response = await owner.client.request(route.method, getPath(route), body, headers);
 
     expect([Math.floor(response.status / 100), typeof response.body.error]).toEqual([4, 'string']);
+  });
+
+  it('gets 413 when its file never ends', async () => {
+    async function* generateBody() {
+      yield Buffer.from('--edge\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n');
+      while (true) {
+        yield Buffer.alloc(1024 * 1024);
+      }
+    }
+    const headers = {'Content-Type': 'multipart/form-data; boundary=edge'};
+
+    const response = await owner.client.request(route.method, getPath(route), generateBody(), headers);
+
+    expect(getOutcome(response)).toEqual({status: 413, error: 'file_too_large'});
   });
 });
