@@ -20,7 +20,8 @@ export function setUpApiServer() {
   const server = {
     databaseUrl,
     start() {
-      const env = {DATABASE_URL: databaseUrl, DATA_DIRECTORY: dataDirectory};
+      // A killed server leaves its temporary files behind.
+      const env = {DATABASE_URL: databaseUrl, DATA_DIRECTORY: dataDirectory, TMPDIR: dataDirectory};
       apiProcess = startApi({apiPort, previewPort: apiPort, env, stdout: 'ignore'});
       return apiProcess.waitUntilReady();
     },
