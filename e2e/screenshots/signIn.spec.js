@@ -1,8 +1,8 @@
-const {createAccount, fillField, requestSignInLink, signIn} = require('../support/accountScreens');
+const {createAccount, fillField, openSettings, requestSignInLink, signIn} = require('../support/accountScreens');
 const {pressButton} = require('../support/activityScreens');
 const {createEmail, expect, test} = require('./fixtures');
 
-const EXPIRED_LINK = 'cuspid://sign-in?token=expired';
+const UNKNOWN_LINK = 'cuspid://sign-in?token=unknown';
 const PREVIEW_ROUTE = '**/api/auth/magic-link/preview';
 
 function refuseRequests(page, url, status, error) {
@@ -73,7 +73,7 @@ test('forgotten password', async ({page, phone, api, capture}) => {
 });
 
 test('links while signed out', async ({page, phone, capture}) => {
-  await phone.openApp({url: EXPIRED_LINK, state: {isOffline: true}});
+  await phone.openApp({url: UNKNOWN_LINK, state: {isOffline: true}});
   await expect(page.getByText('No network')).toBeVisible();
   await capture('link-offline');
 
@@ -95,7 +95,38 @@ test('links while signed in', async ({page, phone, api, capture}) => {
   await capture('confirm-email-card', {scrollTo: page.getByRole('button', {name: 'Resend'})});
 
   await refuseRequests(page, PREVIEW_ROUTE, 410, 'link_used');
-  await phone.openLink(EXPIRED_LINK);
+  await phone.openLink(UNKNOWN_LINK);
   await expect(page.getByText('already been used')).toBeVisible();
   await capture('link-used');
+});
+
+test('change-of-email links', async ({page, phone, api, capture}) => {
+  const user = await api.createUser();
+  const link = {purpose: 'change_email', email: createEmail(), userId: user.id};
+  await page.route(PREVIEW_ROUTE, route => route.fulfill({json: link}));
+  await refuseRequests(page, '**/api/auth/magic-link/verify', 409, 'email_taken');
+  await phone.openApp({url: UNKNOWN_LINK});
+  await expect(page.getByText('Sign in first')).toBeVisible();
+  await capture('link-sign-in-first');
+
+  await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
+  await signIn(page, user);
+  await expect(page.getByText('No activities yet')).toBeVisible();
+  await phone.openLink(UNKNOWN_LINK);
+  await expect(page.getByText('That email is now in use')).toBeVisible();
+  await capture('link-email-taken');
+});
+
+test('another user’s link with unsynced work', async ({page, phone, api, capture}) => {
+  await phone.openApp({user: await api.createUser()});
+  await refuseRequests(page, '**/api/me', 503, 'service_unavailable');
+  await openSettings(page, 'Edit profile');
+  await fillField(page, 'Full name, as registered', 'Mia Tran');
+  await pressButton(page, 'Save');
+  await expect(page.getByText('1 change to back up')).toBeVisible();
+  await expect(page.getByText('Profile saved')).toBeHidden();
+
+  await phone.openLink(await requestSignInLink(api, createEmail()));
+  await expect(page.getByText('Not backed up yet')).toBeVisible();
+  await capture('link-other-user-unsynced');
 });

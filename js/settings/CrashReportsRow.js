@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
-import {useSnackbar} from '../components';
-import {SwitchRow} from '../components/SwitchRow';
+import {SwitchRow, useSnackbar} from '../components';
 import {useServices} from '../services/ServicesContext';
 import {settingsStrings} from '../strings/settings';
 
