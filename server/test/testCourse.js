@@ -1,10 +1,9 @@
 import {randomUUID} from 'node:crypto';
-
-const MILLISECONDS_PER_HOUR = 3_600_000;
+import {HOUR_MS} from '../src/clock.js';
 
 /** Returns `{startsAt, endsAt}` for a course that starts and ends the given numbers of hours from the clock's time. */
 export function getCourseTimes(context, startOffsetHours, endOffsetHours) {
-  const getInstant = offsetHours => new Date(context.clock.now().getTime() + offsetHours * MILLISECONDS_PER_HOUR);
+  const getInstant = offsetHours => new Date(context.clock.now().getTime() + offsetHours * HOUR_MS);
   return {startsAt: getInstant(startOffsetHours), endsAt: getInstant(endOffsetHours)};
 }
 

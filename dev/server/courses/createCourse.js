@@ -1,12 +1,11 @@
 import {randomUUID} from 'node:crypto';
+import {HOUR_MS} from '../../../server/src/clock.js';
 import {signQrPayload} from '../../../server/src/scans/qrSignature.js';
-
-const MILLISECONDS_PER_HOUR = 3_600_000;
 
 /** Returns `{startsAt, endsAt}` at the given hours from the start of the current hour. */
 export function getTimesFromNow(clock, offsetHours) {
-  const currentHour = Math.floor(clock.now() / MILLISECONDS_PER_HOUR);
-  const [startsAt, endsAt] = offsetHours.map(hours => new Date((currentHour + hours) * MILLISECONDS_PER_HOUR));
+  const currentHour = Math.floor(clock.now() / HOUR_MS);
+  const [startsAt, endsAt] = offsetHours.map(hours => new Date((currentHour + hours) * HOUR_MS));
   return {startsAt, endsAt};
 }
 

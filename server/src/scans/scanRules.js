@@ -1,11 +1,10 @@
 import {CODE_VALIDITY, getCourseActivityFields, isCourseOffered, validateActivity} from 'cpd-rules';
+import {HOUR_MS} from '../clock.js';
 import {getZonedTime} from '../courses/zonedTime.js';
 
-const MILLISECONDS_PER_HOUR = 3_600_000;
-
 function isWithinValidityWindow(course, now) {
-  const validFrom = course.startsAt.getTime() - CODE_VALIDITY.hoursBeforeStart * MILLISECONDS_PER_HOUR;
-  const validUntil = course.endsAt.getTime() + CODE_VALIDITY.hoursAfterEnd * MILLISECONDS_PER_HOUR;
+  const validFrom = course.startsAt.getTime() - CODE_VALIDITY.hoursBeforeStart * HOUR_MS;
+  const validUntil = course.endsAt.getTime() + CODE_VALIDITY.hoursAfterEnd * HOUR_MS;
   return now >= validFrom && now <= validUntil;
 }
 
