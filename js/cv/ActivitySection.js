@@ -1,15 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {
-  Button,
-  Card,
-  DetailRow,
-  EmptyState,
-  ListCard,
-  ListRow,
-  SectionHeader,
-  useSaveErrorHandler,
-} from '../components';
+import {Button, Card, EmptyState, ListCard, ListRow, SectionHeader, Text, useSaveErrorHandler} from '../components';
 import {cvStrings} from '../strings/cv';
+import {formatActivityCount, formatHours} from '../strings/format';
 import {useActivities} from '../sync';
 import {groupByYear} from './cvActivities';
 import {useCvSelection} from './useCvSelection';
@@ -71,7 +63,14 @@ export function ActivitySection() {
             onPress={openPicker}
           />
           {groupByYear(selectedActivities).map(({year, activities, hours}) => (
-            <DetailRow key={year} label={String(year)} value={cvStrings.formatTotals(activities.length, hours)} />
+            <ListRow
+              key={year}
+              accessible
+              icon="calendar-blank-outline"
+              title={String(year)}
+              subtitle={formatActivityCount(activities.length)}
+              trailing={<Text variant="figure">{formatHours(hours)}</Text>}
+            />
           ))}
         </ListCard>
       )}

@@ -15,7 +15,7 @@ import {
 import {commonStrings} from '../strings/common';
 import {cvStrings} from '../strings/cv';
 import {useActivities} from '../sync';
-import {spacing} from '../theme';
+import {sizes, spacing} from '../theme';
 import {NothingToListState} from './ActivitySection';
 import {groupByYear, isEligibleForCv} from './cvActivities';
 import {CvActivityRow} from './CvActivityRow';
@@ -136,7 +136,7 @@ export function CvActivitiesScreen({navigation}) {
 
 const styles = StyleSheet.create({
   search: {paddingHorizontal: spacing.lg},
-  selectionBar: {minHeight: 48, flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md},
+  selectionBar: {minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md},
   count: {flex: 1, paddingLeft: spacing.xs},
   list: {flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
   rule: {marginTop: spacing.sm},

@@ -11,11 +11,13 @@ import {useSummaryAutosave} from './useSummaryAutosave';
 
 function CvEditor({navigation}) {
   const {fullName, division, registrationNo} = useUser();
-  const {control, saveSummary, hasSaveFailed} = useSummaryAutosave();
+  const {control, saveSummary, focusSummary, hasSaveFailed} = useSummaryAutosave();
 
   async function openPreview() {
     if (await saveSummary()) {
       navigation.navigate('CvPreview');
+    } else {
+      focusSummary();
     }
   }
 

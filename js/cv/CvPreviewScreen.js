@@ -1,3 +1,4 @@
+import {Banner} from '../components';
 import {GeneratedPdfPreview} from '../reports/preview/GeneratedPdfPreview';
 import {useToday} from '../services/useToday';
 import {cvStrings} from '../strings/cv';
@@ -5,14 +6,22 @@ import {useCvProfile, useUser} from '../sync';
 import {createCvPdf} from './pdf/createCvPdf';
 import {useCvSelection} from './useCvSelection';
 
-export function CvPreviewScreen() {
+export function CvPreviewScreen({navigation}) {
   const {summary, qualifications} = useCvProfile();
-  const {selectedActivities} = useCvSelection();
+  const {eligibleActivities, selectedActivities} = useCvSelection();
   const cv = {user: useUser(), today: useToday(), summary, qualifications, activities: selectedActivities};
+  const {noneInPreview, choose} = cvStrings.activities;
+  const chooseAction = {label: choose, onPress: () => navigation.replace('CvActivities')};
+  const getNotices = () =>
+    selectedActivities.length === 0 && eligibleActivities.length > 0
+      ? [<Banner key="activities" message={noneInPreview} actions={[chooseAction]} />]
+      : [];
+
   return (
     <GeneratedPdfPreview
       title={cvStrings.title}
       createFile={(services, outputDirectory) => createCvPdf(services, cv, outputDirectory)}
+      getNotices={getNotices}
     />
   );
 }

@@ -15,7 +15,7 @@ const AUTOSAVE_DELAY_MS = 1000;
 export function useSummaryAutosave() {
   const {summary: storedSummary} = useCvProfile();
   const {updateCvProfile} = useLogbook();
-  const {control, setValue} = useForm({
+  const {control, setFocus, setValue} = useForm({
     defaultValues: {summary: storedSummary},
     resolver: joiResolver(summarySchema),
     mode: 'onChange',
@@ -69,5 +69,5 @@ export function useSummaryAutosave() {
     };
   }, []);
 
-  return {control, saveSummary, hasSaveFailed};
+  return {control, saveSummary, focusSummary: () => setFocus('summary'), hasSaveFailed};
 }

@@ -1,12 +1,9 @@
 import moment from 'moment';
-import {formatActivityCount, formatCount, formatHours, formatLongDate, formatNumber} from './format';
-
-const formatTotals = (activityCount, hours) => `${formatActivityCount(activityCount)} · ${formatHours(hours)}`;
+import {formatActivityCount, formatCount, formatNumber} from './format';
 
 export const cvStrings = {
   title: 'Your CV',
   preview: 'Preview CV',
-  formatTotals,
   editProfile: 'Edit profile',
   summary: {
     label: 'Professional summary',
@@ -39,6 +36,7 @@ export const cvStrings = {
     choose: 'Choose activities',
     rule: 'A CV lists only activities that are verified or have evidence.',
     noneChosen: 'No activities chosen yet',
+    noneInPreview: 'This CV lists none of your CPD activities.',
     available: count => `${formatActivityCount(count)} can go on your CV.`,
     includeAll: count => (count === 1 ? 'Include it' : `Include all ${formatNumber(count)}`),
     noneEligible: 'Nothing to list yet',
@@ -48,7 +46,7 @@ export const cvStrings = {
       `${formatNumber(chosenCount)} of ${formatNumber(eligibleCount)} chosen`,
     selectAll: 'Select all',
     clearAll: 'Clear all',
-    searchPlaceholder: 'Search title or provider',
+    searchPlaceholder: 'Search activities',
     noResultsTitle: 'No matching activities',
     noResultsMessage: searchText => `Nothing in your logbook matches “${searchText}”.`,
     reasons: {no_evidence: 'No evidence', upload_failed: 'Evidence didn’t upload'},
@@ -56,10 +54,9 @@ export const cvStrings = {
   },
   document: {
     title: fullName => `${fullName}: curriculum vitae`,
-    footer: today => `Curriculum vitae, ${moment.utc(today).format('MMMM YYYY')}`,
+    footer: ({user, today}) => `Curriculum vitae · ${user.registrationNo} · ${moment.utc(today).format('MMMM YYYY')}`,
     registrationNo: 'Ahpra registration',
     registrationExpiry: 'Registered until',
-    formatDate: formatLongDate,
     email: 'Email',
     summary: 'Summary',
     qualifications: 'Qualifications',

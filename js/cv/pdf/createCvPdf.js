@@ -18,7 +18,7 @@ export async function createCvPdf(services, cv, outputDirectory) {
     path,
     title: cvStrings.document.title(fullName),
     author: fullName,
-    footerText: cvStrings.document.footer(cv.today),
+    footerText: cvStrings.document.footer(cv),
   });
   return {path};
 }

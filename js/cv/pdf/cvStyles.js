@@ -1,17 +1,15 @@
 import {PRINT_COLORS} from '../../reports/pdf/pageLayout';
 
-const HEADER_ACCENT_COLOR = '#B5DCDC';
-
 /** Everything below the header hangs from one left gutter, which holds a section's title or a year. */
 export const CV_STYLES = `
 body { font-size: 10pt; line-height: 1.4; }
-header { padding: 22pt 22pt 18pt; border-radius: 8pt; background: ${PRINT_COLORS.total}; color: ${PRINT_COLORS.paper}; }
-h1 { font-size: 26pt; line-height: 1.2; }
-.division { margin-top: 3pt; color: ${HEADER_ACCENT_COLOR}; font-size: 13pt; }
+header { padding: 20pt 22pt 18pt; border-top: 6pt solid ${PRINT_COLORS.primary}; background: ${PRINT_COLORS.neutralContainer}; }
+h1 { color: ${PRINT_COLORS.total}; font-size: 26pt; line-height: 1.2; }
+.division { margin-top: 3pt; color: ${PRINT_COLORS.primary}; font-size: 13pt; }
 dl { display: flex; flex-wrap: wrap; margin-top: 8pt; }
 dl > div { max-width: 100%; margin: 8pt 26pt 0 0; }
 dl > div:last-child { margin-right: 0; }
-dt { color: ${HEADER_ACCENT_COLOR}; font-size: 8pt; }
+dt { color: ${PRINT_COLORS.textSecondary}; font-size: 8pt; }
 
 section { margin-top: 22pt; }
 h2 { color: ${PRINT_COLORS.primary}; font-size: 11.5pt; line-height: 14pt; }

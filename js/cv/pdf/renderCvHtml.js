@@ -1,7 +1,7 @@
 import {sumHours} from 'cpd-rules';
 import {escapeHtml, renderHtmlPage} from '../../reports/pdf/htmlPage';
 import {cvStrings} from '../../strings/cv';
-import {formatDateRange, formatHours} from '../../strings/format';
+import {formatDateRange, formatHours, formatLongDate} from '../../strings/format';
 import {ACTIVITY_TYPE_LABELS, getDivisionLabel} from '../../strings/labels';
 import {groupByYear} from '../cvActivities';
 import {CV_STYLES} from './cvStyles';
@@ -12,7 +12,7 @@ const strings = cvStrings.document;
 function renderHeader(user, today) {
   const details = [
     [strings.registrationNo, user.registrationNo],
-    user.registrationExpiry >= today && [strings.registrationExpiry, strings.formatDate(user.registrationExpiry)],
+    user.registrationExpiry >= today && [strings.registrationExpiry, formatLongDate(user.registrationExpiry)],
     [strings.email, user.email],
   ].filter(Boolean);
   return `<header>
