@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {Banner, useSaveErrorHandler} from '../components';
-import {useNow} from '../courses/useNow';
+import {useElapsedCount} from '../services/useElapsedCount';
+import {useToday} from '../services/useToday';
 import {reminderStrings as strings} from '../strings/reminders';
 import {useActivities, useLocalValue, useReminders} from '../sync';
 import {openReminder} from './reminderDestination';
@@ -19,14 +20,18 @@ function DueReminderBanners() {
   const navigation = useNavigation();
   const handleSaveError = useSaveErrorHandler();
   const {inputs, dismissReminder} = useReminderInputs();
-  const now = useNow();
+  const now = Date.now();
+  const plan = planReminders({...inputs, now});
+  // Renders again when a reminder falls due or expires, and when its count of days changes.
+  useElapsedCount(plan.flatMap(({fireAt, expiresAt}) => [fireAt, expiresAt]));
+  useToday();
   const seenKeys = [...inputs.dismissedKeys, ...inputs.storedItems.filter(({sent}) => sent).map(({key}) => key)];
 
   // A shortfall's notification opens the dashboard, which is where its banner already is.
   const openBanner = ({kind, params}) =>
     kind === 'shortfall' ? navigation.navigate('Courses') : openReminder(navigation, {kind, ...params});
 
-  return planReminders({...inputs, now})
+  return plan
     .filter(({key, kind, fireAt}) => kind in BANNER_STYLES && fireAt <= now && !seenKeys.includes(key))
     .map(reminder => (
       <Banner

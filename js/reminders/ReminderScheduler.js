@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
-import {useNow} from '../courses/useNow';
 import {useServices} from '../services/ServicesContext';
+import {useElapsedCount} from '../services/useElapsedCount';
 import {LogbookError, useLocalValue, useLogbook, useSyncStatus, useUser} from '../sync';
+import {DELIVERY_TIMEOUT_MS} from './reminderDelivery';
 import {openReminder} from './reminderDestination';
 import {createReminderSynchronizer} from './reminderSynchronizer';
 import {useNotificationPermission} from './useNotificationPermission';
@@ -30,13 +31,13 @@ function NotificationSynchronizer() {
   const {inputs} = useReminderInputs();
   const {isOff} = useNotificationPermission();
   const {lastSyncedAt} = useSyncStatus();
-  const currentMinute = useNow();
-  const [initialLedger, saveLedger] = useLocalValue('notificationLedger', []);
+  const [ledger, saveLedger] = useLocalValue('notificationLedger', []);
+  const elapsedCount = useElapsedCount(ledger.flatMap(({fireAt}) => [fireAt, fireAt + DELIVERY_TIMEOUT_MS]));
   const [synchronizeReminders] = useState(() =>
     createReminderSynchronizer({
       notifications,
       permissions,
-      initialLedger,
+      initialLedger: ledger,
       saveLedger,
       saveItems: items => updateReminders({items}),
     }),
@@ -50,7 +51,7 @@ function NotificationSynchronizer() {
     // The time zone can change while the app is in the background.
     const subscription = AppState.addEventListener('change', runSynchronization);
     return () => subscription.remove();
-  }, [synchronizeReminders, crashReporter, inputs, isOff, lastSyncedAt, currentMinute]);
+  }, [synchronizeReminders, crashReporter, inputs, isOff, lastSyncedAt, elapsedCount]);
 
   return null;
 }

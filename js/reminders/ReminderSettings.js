@@ -1,7 +1,6 @@
 import {SHORTFALL_LEAD_DAY_OPTIONS} from 'cpd-rules';
 import {StyleSheet, View} from 'react-native';
-import {Banner, Chip, ListCard, SectionHeader, SkeletonList, useSaveErrorHandler} from '../components';
-import {SwitchRow} from '../components/SwitchRow';
+import {Banner, Chip, ListCard, SectionHeader, SkeletonList, SwitchRow, useSaveErrorHandler} from '../components';
 import {useServices} from '../services/ServicesContext';
 import {commonStrings} from '../strings/common';
 import {reminderStrings} from '../strings/reminders';

@@ -3,7 +3,7 @@ import moment from 'moment';
 /** Sent reminders stay in the stored list, up to this count, so that a phone knows of them after a sign-in. */
 const MAX_SENT_ITEM_COUNT = 100;
 /** Android can hold a trigger back. One that is still pending this long after its time is displayed by the app instead. */
-const DELIVERY_TIMEOUT_MS = 60_000;
+export const DELIVERY_TIMEOUT_MS = 60_000;
 
 /**
  * @typedef {{key: string, kind: string, fireAt: number}[]} Ledger The reminders that this phone has handed to the
