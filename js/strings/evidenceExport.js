@@ -10,7 +10,7 @@ function listFileNames(files) {
 
 export const evidenceExportStrings = {
   title: 'Export with evidence',
-  keepOpen: 'Keep Cuspid open. A large export can take a few minutes.',
+  keepOpen: 'Keep Cuspid open until it’s finished. A large export can take a few minutes.',
   steps: {
     backup: 'Back up your logbook',
     summary: 'Create the summary',
@@ -35,11 +35,11 @@ export const evidenceExportStrings = {
   failures: {
     offline: {
       title: 'This export needs a connection',
-      message: 'Your certificates are added online. You can still export the summary on its own, even offline.',
+      message: 'Your certificates are added online. The summary on its own works offline.',
     },
     server: {
       title: 'Couldn’t finish the export',
-      message: 'Your logbook and files are safe. Try again in a moment, or export the summary on its own.',
+      message: 'Your logbook and files are safe. Try again in a moment.',
     },
     phone: {
       title: 'Couldn’t save the export',

@@ -8,6 +8,7 @@ import {isMissingFileError} from '../storage/isMissingFileError.js';
 /** Ahpra's portal takes files under 10 MB, which is read here in the stricter, decimal sense. */
 export const MAX_PART_BYTES = 10_000_000;
 
+const MAX_CONVERSION_ATTEMPTS = 2;
 const PREPARATION_TIMEOUT_MS = 2 * MINUTE_MS;
 const WRITING_TIMEOUT_MS = 30 * MINUTE_MS;
 
@@ -41,8 +42,15 @@ export async function assembleExport({repositories, storage, logger}, evidenceEx
   const pool = createProcessPool(new URL('./assemblyWorker.js', import.meta.url), logger);
   const inputPath = path.join(directory, 'input');
 
-  function runTask(name, task, timeoutMs = PREPARATION_TIMEOUT_MS) {
-    return pool.run(task, {name, signal: AbortSignal.any([signal, AbortSignal.timeout(timeoutMs)])});
+  async function runTask(name, task, timeoutMs = PREPARATION_TIMEOUT_MS) {
+    // Node 20 can garbage-collect an AbortSignal.timeout that only AbortSignal.any refers to.
+    const timeoutController = new AbortController();
+    const timer = setTimeout(() => timeoutController.abort(), timeoutMs);
+    try {
+      return await pool.run(task, {name, signal: AbortSignal.any([signal, timeoutController.signal])});
+    } finally {
+      clearTimeout(timer);
+    }
   }
 
   async function downloadInput(fileKey) {
@@ -50,7 +58,8 @@ export async function assembleExport({repositories, storage, logger}, evidenceEx
     await pipeline(stream, createWriteStream(inputPath), {signal});
   }
 
-  async function convertInput(mimeType, outputPath) {
+  /** A failure is retried, since the file need not be the cause: a signal or a shortage of memory also ends the process. */
+  async function convertInput(mimeType, outputPath, attemptNumber = 1) {
     try {
       return await runTask('prepareEvidence', {inputPath, mimeType, outputPath});
     } catch (error) {
@@ -58,7 +67,8 @@ export async function assembleExport({repositories, storage, logger}, evidenceEx
         throw error;
       }
       logger.warn({err: error, exportId: evidenceExport.id}, 'evidence file could not be converted');
-      return {omissionReason: 'unreadable'};
+      const isFinal = error.name === 'AbortError' || attemptNumber === MAX_CONVERSION_ATTEMPTS;
+      return isFinal ? {omissionReason: 'unreadable'} : convertInput(mimeType, outputPath, attemptNumber + 1);
     }
   }
 

@@ -123,7 +123,7 @@ async function runNextExport(dependencies, shutdownSignal) {
 
 /**
  * Creates the task of one server process, which assembles one export at a time to bound its memory. At most one more job
- * waits, so exports never occupy every worker. A graphile-worker queue would stay locked for hours after a crash.
+ * waits, so exports never occupy every worker. A graphile-worker queue would allow one export for all processes.
  */
 export function createAssemblyTask(dependencies) {
   const limitConcurrency = pLimit(1);
