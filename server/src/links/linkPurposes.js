@@ -6,6 +6,7 @@ export const DELETION_LINK_PATH = '/delete-account/confirm';
 /** Where each kind of emailed link leads, and how long it is valid after it is sent. */
 export const LINK_PURPOSES = {
   sign_in: {path: APP_LINK_PATH, lifetimeMs: 15 * MINUTE_MS},
+  reset_password: {path: APP_LINK_PATH, lifetimeMs: 15 * MINUTE_MS},
   confirm_email: {path: APP_LINK_PATH, lifetimeMs: DAY_MS},
   change_email: {path: APP_LINK_PATH, lifetimeMs: DAY_MS},
   delete_account: {path: DELETION_LINK_PATH, lifetimeMs: 15 * MINUTE_MS},

@@ -8,7 +8,12 @@ import {previewLink, requestSignInLink, verifyLink} from './linkService.js';
 const LINK_ERRORS = {410: ['link_expired', 'link_used']};
 
 const linkPreviewSchema = z
-  .object({purpose: z.enum(APP_LINK_PURPOSES), email: z.string(), userId: idSchema.nullable()})
+  .object({
+    purpose: z.enum(APP_LINK_PURPOSES),
+    email: z.string(),
+    userId: idSchema.nullable(),
+    isAccountUnconfirmed: z.boolean(),
+  })
   .openapi('LinkPreview');
 
 export function createLinkRoutes(dependencies) {
@@ -19,10 +24,10 @@ export function createLinkRoutes(dependencies) {
       operationId: 'requestSignInLink',
       summary: 'Email a link that signs in, or creates the account',
       isPublic: true,
-      body: z.object({email: emailSchema}),
+      body: z.object({email: emailSchema, purpose: z.enum(['sign_in', 'reset_password']).default('sign_in')}),
       errors: {429: ['rate_limited']},
       handler: ({body, context}) =>
-        requestSignInLink(dependencies, body.email, getClientAddress(context, dependencies.config)),
+        requestSignInLink(dependencies, body, getClientAddress(context, dependencies.config)),
     },
     {
       method: 'post',

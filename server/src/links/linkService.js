@@ -13,9 +13,9 @@ export async function enforceLinkRequestLimits(dependencies, email, clientAddres
 }
 
 /** Does the same work whether or not `email` has an account. */
-export async function requestSignInLink(dependencies, email, clientAddress) {
+export async function requestSignInLink(dependencies, {email, purpose}, clientAddress) {
   await enforceLinkRequestLimits(dependencies, email, clientAddress);
-  await runTransaction(dependencies, transaction => enqueueLinkEmail(transaction, {purpose: 'sign_in', email}));
+  await runTransaction(dependencies, transaction => enqueueLinkEmail(transaction, {purpose, email}));
 }
 
 /** Returns the link without using it, or throws a 410. An unknown token counts as expired, since old links are deleted. */
@@ -32,8 +32,9 @@ export async function findUsableLink({repositories, clock}, token, purposes) {
 
 export async function previewLink(dependencies, token) {
   const link = await findUsableLink(dependencies, token, APP_LINK_PURPOSES);
-  const userId = link.userId ?? (await dependencies.repositories.users.findUserByEmail(link.email))?.id ?? null;
-  return {...link, userId};
+  const user = await dependencies.repositories.users.findUserByEmail(link.email);
+  const userId = link.userId ?? user?.id ?? null;
+  return {...link, userId, isAccountUnconfirmed: user?.id === userId && !user.emailConfirmed};
 }
 
 async function lockOrCreateUser({repositories: {users}, clock}, link) {

@@ -8,6 +8,7 @@ import {
   signInByLink,
   signUpConfirmedUser,
   signUpTestUser,
+  toSession,
 } from '../../test/testAccount.js';
 import {setUpTestContext} from '../../test/testContext.js';
 import {createTestUser, generateEmail} from '../../test/testUser.js';
@@ -119,13 +120,55 @@ describe.each([
   });
 });
 
+describe('a password reset link', () => {
+  async function requestResetToken(email) {
+    await context.client.post('/auth/magic-link', {email, purpose: 'reset_password'});
+    return receiveLinkToken(context, email);
+  }
+
+  it('names its purpose to whichever phone opens it', async () => {
+    const {email} = await signUpConfirmedUser(context);
+
+    const {body} = await previewToken(await requestResetToken(email));
+
+    expect(body.purpose).toBe('reset_password');
+  });
+
+  it('allows a new password without the current one', async () => {
+    const {email} = await signUpConfirmedUser(context);
+    const {client} = toSession(context, await verifyToken(await requestResetToken(email)));
+
+    const response = await client.put('/me/password', {newPassword: 'incisor canine'});
+
+    expect(response.status).toBe(200);
+  });
+
+  it('is the only other kind of link that can be requested', async () => {
+    const response = await context.client.post('/auth/magic-link', {email: generateEmail(), purpose: 'delete_account'});
+
+    expect(response.status).toBe(422);
+  });
+});
+
 describe('a preview', () => {
   it('names the link’s user', async () => {
     const {user} = await createTestUser(context);
 
     const {body} = await previewToken(await requestLinkToken(context, user.email));
 
-    expect(body).toEqual({purpose: 'sign_in', email: user.email, userId: user.id});
+    expect(body).toMatchObject({purpose: 'sign_in', email: user.email, userId: user.id});
+  });
+
+  it.each([
+    ['an unconfirmed account', signUpTestUser, true],
+    ['a confirmed account', signUpConfirmedUser, false],
+    ['no account', () => ({email: generateEmail()}), false],
+  ])('for %s says whether the account is unconfirmed', async (name, createAccount, isAccountUnconfirmed) => {
+    const {email} = await createAccount(context);
+
+    const {body} = await previewToken(await requestLinkToken(context, email));
+
+    expect(body).toMatchObject({isAccountUnconfirmed});
   });
 
   it('does not use the link', async () => {

@@ -9,6 +9,14 @@ const EMAIL_STRINGS = {
     action: 'Sign in',
     footnote: 'Didn’t ask for this? You can ignore it. Nobody can use the link unless you share it.',
   },
+  reset_password: {
+    subject: 'Choose a new Cuspid password',
+    heading: 'Forgot your password?',
+    getIntroduction: email =>
+      `Open this email on your phone and tap the button to sign in as ${email} and choose a new password.`,
+    action: 'Choose a new password',
+    footnote: 'Didn’t ask for this? You can ignore it, and your password will stay as it is.',
+  },
   confirm_email: {
     subject: 'Confirm your email for Cuspid',
     heading: 'Welcome to Cuspid',
