@@ -39,7 +39,12 @@ module.exports = {
       testMatch: LOGIC_TEST_PATTERNS,
       testPathIgnorePatterns: ['<rootDir>/js/(.*/)?[A-Z][^/]*$', '<rootDir>/js/native/'],
     }),
-    createProject({displayName: 'ios', platform: 'ios', testMatch: PLATFORM_TEST_PATTERNS}),
+    createProject({
+      displayName: 'ios',
+      platform: 'ios',
+      testMatch: PLATFORM_TEST_PATTERNS,
+      testPathIgnorePatterns: ['\\.android\\.test\\.js$'],
+    }),
     createProject({displayName: 'android', platform: 'android', testMatch: PLATFORM_TEST_PATTERNS}),
   ],
 };

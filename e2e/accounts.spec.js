@@ -1,5 +1,6 @@
 const {createEmail, expect, expectAccessible, test} = require('./fixtures');
 const {
+  RESET_SUBJECT,
   SIGN_IN_SUBJECT,
   createConfirmedUser,
   fillField,
@@ -36,8 +37,9 @@ test('a forgotten password is replaced through a link that starts the app', asyn
   await expect(page.getByRole('alert')).toContainText('That email and password don’t match.');
 
   await pressButton(page, 'Forgot password?');
+  await expectAccessible(page);
   await pressButton(page, 'Email me a link');
-  await phone.restartApp({url: (await api.waitForMail(user.email, {subject: SIGN_IN_SUBJECT})).link});
+  await phone.restartApp({url: (await api.waitForMail(user.email, {subject: RESET_SUBJECT})).link});
   await fillField(page, 'New password', NEW_PASSWORD);
   await pressButton(page, 'Save password');
 
@@ -46,20 +48,48 @@ test('a forgotten password is replaced through a link that starts the app', asyn
   await expect(api.signIn(user)).rejects.toThrow('invalid_credentials');
 });
 
-test('a corrected email is confirmed by its link, and the password still works', async ({page, phone, api}) => {
-  const user = await api.createUser();
-  const email = createEmail();
-  await phone.openApp({user});
+test('a link that ends an unconfirmed account’s password says so, and takes a new one', async ({page, phone, api}) => {
+  const {email} = await api.createUser({profile: null});
+  await phone.openApp({url: await requestSignInLink(api, email)});
+  await expect(page.getByText('old password no longer works')).toBeVisible();
+  await expectAccessible(page);
 
-  await pressButton(page, 'Change email');
-  await fillField(page, 'New email', email);
-  await pressButton(page, 'Send confirmation link');
-  await expect(page.getByText(`Confirmation link sent to ${email}`)).toBeVisible();
-  await phone.openLink((await api.waitForMail(email)).link);
+  await fillField(page, 'New password', NEW_PASSWORD);
+  await pressButton(page, 'Save password');
 
-  await expect(page.getByText('Your email is confirmed')).toBeVisible();
-  await expect(page.getByText('Confirm your email')).toHaveCount(0);
-  expect(await api.signIn({email, password: user.password})).toHaveProperty('accessToken');
+  await expect(page.getByRole('heading', {name: 'About you'})).toBeVisible();
+  expect(await api.signIn({email, password: NEW_PASSWORD})).toHaveProperty('accessToken');
+});
+
+test('the return key moves through the account forms and submits them', async ({page, phone, api}) => {
+  async function typeFields(firstLabel, texts) {
+    await page.getByRole('textbox', {name: firstLabel, exact: true}).fill(texts[0]);
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('textbox', {name: firstLabel, exact: true})).not.toBeFocused();
+    await page.keyboard.insertText(texts[1]);
+    await page.keyboard.press('Enter');
+  }
+  const {email, password} = await createConfirmedUser(api);
+  await phone.openApp();
+
+  await typeFields('Email', [email, password]);
+  await openSettings(page, 'Change email');
+  await typeFields('New email', [createEmail(), password]);
+  await page.getByRole('button', {name: 'Change password'}).click();
+  await typeFields('Current password', [password, NEW_PASSWORD]);
+
+  await expect(page.getByText('Password saved')).toBeVisible();
+});
+
+test('the pages behind Settings are accessible', async ({page, phone, api}) => {
+  await phone.openApp({user: await createConfirmedUser(api)});
+  await openSettings(page);
+  for (const rowName of ['Edit profile', 'How your data is handled', 'Change email', 'Change password']) {
+    await page.getByRole('button', {name: rowName}).click();
+    await expect(page.getByRole('heading', {name: 'Settings'})).toBeHidden();
+    await expectAccessible(page);
+    await pressButton(page, 'Back');
+  }
 });
 
 test('another user’s link switches accounts only after a question', async ({page, phone, api}) => {

@@ -1,5 +1,5 @@
 const {addDays, getCycleForDate, getYear} = require('cpd-rules');
-const {test, expect, getDate} = require('./fixtures');
+const {test, expect, expectAccessible, getDate} = require('./fixtures');
 
 const cycle = getCycleForDate(getDate());
 const nextCycle = getCycleForDate(addDays(cycle.endDate, 1));
@@ -26,5 +26,6 @@ for (const [timeZone, utcOffset] of [
     await expect(page.getByText(getCycleDates(nextCycle))).toBeVisible();
     await expect(page.getByRole('img', {name: '0 of 60 hours logged'})).toBeVisible();
     await expect(page.getByText('You logged 6 of 60 hours. It ended 54 hours short.')).toBeVisible();
+    await expectAccessible(page);
   });
 }

@@ -26,6 +26,9 @@ test('signing up with ABC1234567890 shows the current cycle, 0 hours and the emp
   await expect(page.getByRole('button', {name: 'Sign in', exact: true})).toBeVisible();
   await expectAccessible(page);
 
+  await pressButton(page, 'Create an account');
+  await expectAccessible(page);
+  await pressButton(page, 'Back');
   await createAccount(page, {email: createEmail(), password: PASSWORD});
   await completeOnboarding(page, {registrationNo: 'ABC1234567890'});
 

@@ -1,17 +1,10 @@
 /** Steps on the activity and evidence screens that several test files share. */
 import {addDays, getCycleForDate, getLocalDate} from 'cpd-rules';
-import {act} from '@testing-library/react-native';
-import {flushPromises, renderApp} from './renderApp';
+import {renderApp} from './renderApp';
 import {pressButton} from './userActions';
 
 export const TODAY = getLocalDate(new Date());
 export const PREVIOUS_CYCLE = getCycleForDate(addDays(getCycleForDate(TODAY).startDate, -1));
-
-export async function pickDate(services, label, date) {
-  await pressButton(new RegExp(`^${label}:`));
-  act(() => services.datePicker.confirmDate(date));
-  await flushPromises();
-}
 
 /** Queues `files` in the fake picker and chooses `source` in the "Add evidence" sheet. */
 export async function attachFiles(services, files, source = 'Choose a file') {

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {flushPromises} from './renderApp';
 
 /** Presses the last matching control, which is the one in the topmost dialog or screen. */
@@ -9,5 +9,16 @@ export async function pressButton(name, role = 'button') {
 
 export async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushPromises();
+}
+
+export async function pickDate(services, label, date) {
+  await pressButton(new RegExp(`^${label}:`));
+  act(() => services.datePicker.confirmDate(date));
+  await flushPromises();
+}
+
+export async function pressReturnKey(label) {
+  fireEvent(screen.getByLabelText(label), 'submitEditing');
   await flushPromises();
 }

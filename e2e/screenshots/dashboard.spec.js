@@ -1,4 +1,5 @@
 const {getCycleForDate, addDays} = require('cpd-rules');
+const {createConfirmedUser, signIn} = require('../support/accountScreens');
 const {test, expect, getDate} = require('./fixtures');
 
 const cycle = getCycleForDate(getDate());
@@ -13,7 +14,7 @@ function buildHours(category, hourList) {
 }
 
 async function openDashboard({page, phone, api}, options) {
-  await phone.openApp({user: await api.createUser(options)});
+  await phone.openApp({user: await createConfirmedUser(api, options), permissions: {notifications: 'granted'}});
   await expect(page.getByRole('img', {name: 'hours logged'})).toBeVisible();
 }
 
@@ -68,6 +69,22 @@ test('cycle ended short', async ({page, phone, api, capture}) => {
   await phone.setTime(`${addDays(cycle.endDate, 2)}T01:00:00Z`);
   await openDashboard({page, phone, api}, {activities: buildHours('clinical', [20, 20])});
   await capture('cycle-ended-short');
+});
+
+test('the seeded account', async ({page, phone, capture}) => {
+  const {TEST_ACCOUNTS, TEST_PASSWORD} = await import('../../dev/server/testAccounts.js');
+  await phone.openApp();
+  await signIn(page, {email: TEST_ACCOUNTS.mia.email, password: TEST_PASSWORD});
+  await expect(page.getByRole('img', {name: 'hours logged'})).toBeVisible();
+  await capture('seeded');
+});
+
+test('a new account with several prompts', async ({page, phone, api, capture}) => {
+  const user = await api.createUser({profile: {registrationExpiry: getDate(-1)}, activities: [{hours: 2}]});
+  await phone.openApp({user, state: {isOffline: true}});
+  await expect(page.getByText('Have you renewed')).toBeVisible();
+  await capture('prompts');
+  await capture('prompts-scrolled', {scrollTo: page.getByText('Recent activities')});
 });
 
 test('before the first pull', async ({page, phone, api, capture}) => {

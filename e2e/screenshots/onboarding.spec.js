@@ -34,6 +34,7 @@ test('onboarding steps', async ({page, phone, api, capture}) => {
   await getButton(page, 'First registration date').click();
   await phone.pickDate(getDate());
   await capture('registration-hints');
+  await capture('registration-date', {scrollTo: page.getByText('not your last renewal')});
   await getButton(page, 'Continue').click();
   await capture('cycle-estimate');
 
@@ -43,8 +44,12 @@ test('onboarding steps', async ({page, phone, api, capture}) => {
   await capture('cycle-save-failed');
 });
 
-test('signing out of onboarding', async ({page, phone, api, capture}) => {
+test('the account during onboarding', async ({page, phone, api, capture}) => {
   await phone.openApp({user: await api.createUser({profile: null})});
+  await capture('about-account', {scrollTo: getButton(page, 'Sign out')});
+  await getButton(page, 'Change email').click();
+  await capture('change-email');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Sign out').click();
   await capture('sign-out');
 });

@@ -1,4 +1,11 @@
-const {createAccount, fillField, openSettings, requestSignInLink, signIn} = require('../support/accountScreens');
+const {
+  RESET_SUBJECT,
+  createAccount,
+  fillField,
+  openSettings,
+  requestSignInLink,
+  signIn,
+} = require('../support/accountScreens');
 const {pressButton} = require('../support/activityScreens');
 const {createEmail, expect, test} = require('./fixtures');
 
@@ -60,7 +67,7 @@ test('forgotten password', async ({page, phone, api, capture}) => {
   await pressButton(page, 'Email me a link');
   await expect(page.getByRole('heading', {name: 'Check your email'})).toBeVisible();
   await capture('check-email');
-  const {link} = await api.waitForMail(email, {subject: /sign-in/});
+  const {link} = await api.waitForMail(email, {subject: RESET_SUBJECT});
 
   await page.route('**/api/auth/magic-link', route => route.fulfill({status: 204}));
   await pressButton(page, 'Send it again');
@@ -70,6 +77,13 @@ test('forgotten password', async ({page, phone, api, capture}) => {
   await phone.openLink(link);
   await expect(page.getByRole('heading', {name: 'Choose a new password'})).toBeVisible();
   await capture('new-password');
+});
+
+test('a link that removes the password', async ({page, phone, api, capture}) => {
+  const {email} = await api.createUser();
+  await phone.openApp({url: await requestSignInLink(api, email)});
+  await expect(page.getByText('old password no longer works')).toBeVisible();
+  await capture('password-removed');
 });
 
 test('links while signed out', async ({page, phone, capture}) => {
@@ -102,7 +116,7 @@ test('links while signed in', async ({page, phone, api, capture}) => {
 
 test('change-of-email links', async ({page, phone, api, capture}) => {
   const user = await api.createUser();
-  const link = {purpose: 'change_email', email: createEmail(), userId: user.id};
+  const link = {purpose: 'change_email', email: createEmail(), userId: user.id, isAccountUnconfirmed: false};
   await page.route(PREVIEW_ROUTE, route => route.fulfill({json: link}));
   await refuseRequests(page, '**/api/auth/magic-link/verify', 409, 'email_taken');
   await phone.openApp({url: UNKNOWN_LINK});

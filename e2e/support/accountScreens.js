@@ -2,6 +2,7 @@
 const {pressButton} = require('./activityScreens');
 
 const SIGN_IN_SUBJECT = /sign-in link/;
+const RESET_SUBJECT = /new Cuspid password/;
 
 function fillField(page, name, text) {
   return page.getByRole('textbox', {name, exact: true}).fill(text);
@@ -52,10 +53,11 @@ async function createConfirmedUser(api, options) {
 }
 
 module.exports = {
-  createConfirmedUser,
+  RESET_SUBJECT,
   SIGN_IN_SUBJECT,
   completeOnboarding,
   createAccount,
+  createConfirmedUser,
   fillField,
   openSettings,
   requestSignInLink,

@@ -1,9 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {addDays, LIMITS} from 'cpd-rules';
-import {attachFiles, pickDate, PREVIOUS_CYCLE, TODAY} from '../../test/activityScreens';
+import {attachFiles, PREVIOUS_CYCLE, TODAY} from '../../test/activityScreens';
 import {buildActivity} from '../../test/builders';
 import {flushPromises, renderApp} from '../../test/renderApp';
-import {enterText, pressButton} from '../../test/userActions';
+import {enterText, pressButton, pickDate} from '../../test/userActions';
 import {commonStrings} from '../strings/common';
 import {formatCycleYears, formatDate} from '../strings/format';
 

@@ -1,10 +1,12 @@
 /** @typedef {import('./schema').components['schemas']['Tokens']} Tokens */
 
-export function requestSignInLink(client, email) {
-  return client.request({method: 'post', url: '/auth/magic-link', data: {email}, isPublic: true});
+/** With `isRecovery` the link also leads to the form for a new password, on whichever phone opens it. */
+export function requestSignInLink(client, {email, isRecovery = false}) {
+  const purpose = isRecovery ? 'reset_password' : 'sign_in';
+  return client.request({method: 'post', url: '/auth/magic-link', data: {email, purpose}, isPublic: true});
 }
 
-/** Resolves to the link's `{purpose, email, userId}` without using the link. */
+/** Resolves to the link's `{purpose, email, userId, isAccountUnconfirmed}` without using the link. */
 export function previewLink(client, token) {
   return client.request({method: 'post', url: '/auth/magic-link/preview', data: {token}, isPublic: true});
 }

@@ -1,16 +1,24 @@
 import {View} from 'react-native';
-import {Banner, Button, DividedList, EmptyState, FormScreen, Header, ListRow, useAnnouncement} from '../components';
+import {
+  Banner,
+  Button,
+  DividedList,
+  EmptyState,
+  FormScreen,
+  Header,
+  ListRow,
+  useAnnouncement,
+  useIsShortWindow,
+} from '../components';
 import {authStrings} from '../strings/auth';
-import {useAccountAction} from './useAccountAction';
-import {useIsShortWindow} from './useIsShortWindow';
-import {useSendSignInLink} from './useSendSignInLink';
+import {useLinkRequest} from './useLinkRequest';
 
 const strings = authStrings.checkEmail;
 
 /** `route.params` is `{email, isRecovery?}`. */
 export function CheckEmailScreen({navigation, route}) {
   const {email, isRecovery} = route.params;
-  const resend = useAccountAction(useSendSignInLink());
+  const resend = useLinkRequest();
   const isShort = useIsShortWindow();
   useAnnouncement(resend.isSuccess ? strings.resent : null);
 

@@ -1,11 +1,12 @@
 import Joi from 'joi';
+import {requestSignInLink} from '../api/emailLinks';
 import {Button, FormScreen, Header} from '../components';
 import {authStrings} from '../strings/auth';
+import {useApiClient} from '../sync';
 import {emailSchema} from './credentialSchemas';
 import {EmailField} from './EmailField';
 import {FormIntroduction} from './FormIntroduction';
 import {useAccountForm} from './useAccountForm';
-import {useSendSignInLink} from './useSendSignInLink';
 
 const strings = authStrings.requestLink;
 const schema = Joi.object({email: emailSchema});
@@ -13,12 +14,12 @@ const schema = Joi.object({email: emailSchema});
 /** Asks for the email to send a sign-in link to. `route.params` is `{email?, isRecovery?}`. */
 export function RequestLinkScreen({navigation, route}) {
   const {email: initialEmail = '', isRecovery = false} = route.params ?? {};
-  const sendSignInLink = useSendSignInLink();
+  const client = useApiClient();
   const {control, submit, isSubmitting, submitError} = useAccountForm({
     schema,
     defaultValues: {email: initialEmail},
     onSubmit: async ({email}) => {
-      await sendSignInLink({email, isRecovery});
+      await requestSignInLink(client, {email, isRecovery});
       navigation.navigate('CheckEmail', {email, isRecovery});
     },
   });

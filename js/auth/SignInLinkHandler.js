@@ -1,47 +1,45 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useSnackbar} from '../components';
+import {hasProfile} from '../onboarding/profileForm';
 import {useServices} from '../services/ServicesContext';
 import {authStrings} from '../strings/auth';
 import {useSession, useUser} from '../sync';
 import {LinkSheet} from './LinkSheet';
 import {parseLinkToken} from './signInLink';
 
-/** Opens the password form, which exists only once onboarding has stored a profile. */
-function PasswordPrompt({onShown}) {
+/** Opens the password form once the signed-in navigator, or the onboarding one, has mounted. */
+function PasswordPrompt({params, onShown}) {
   const navigation = useNavigation();
-  const hasProfile = Boolean(useUser().registrationNo);
+  const screenName = hasProfile(useUser()) ? 'ChangePassword' : 'OnboardingChangePassword';
   useEffect(() => {
-    if (hasProfile) {
-      navigation.navigate('ChangePassword', {isRecovery: true});
-      onShown();
-    }
-  }, [hasProfile, navigation, onShown]);
+    navigation.navigate(screenName, params);
+    onShown();
+  }, [navigation, screenName, params, onShown]);
   return null;
 }
 
 /** Handles every emailed link that starts the app or arrives while it runs. It renders after the navigators. */
 export function SignInLinkHandler() {
-  const {links} = useServices();
+  const {links, crashReporter} = useServices();
   const {status} = useSession();
   const showSnackbar = useSnackbar();
   const [token, setToken] = useState(null);
-  const [isPasswordPromptDue, setIsPasswordPromptDue] = useState(false);
+  const [passwordParams, setPasswordParams] = useState(null);
 
   useEffect(() => {
     const handleUrl = url => setToken(currentToken => parseLinkToken(url) ?? currentToken);
-    links.getInitialUrl().then(handleUrl);
+    links.getInitialUrl().then(handleUrl, error => crashReporter.recordError(error));
     return links.subscribe(handleUrl);
-  }, [links]);
+  }, [links, crashReporter]);
 
-  if (isPasswordPromptDue && status !== 'signed_in') {
-    setIsPasswordPromptDue(false);
-  }
-
-  function handleOpened({purpose, email, needsNewPassword}) {
+  function handleOpened({purpose, email, isPasswordRemoved}) {
     setToken(null);
-    setIsPasswordPromptDue(needsNewPassword);
-    if (!needsNewPassword) {
+    if (purpose === 'reset_password') {
+      setPasswordParams({isRecovery: true});
+    } else if (isPasswordRemoved) {
+      setPasswordParams({isRecovery: true, isPasswordRemoved});
+    } else {
       showSnackbar(authStrings.link.successMessages[purpose](email));
     }
   }
@@ -51,8 +49,8 @@ export function SignInLinkHandler() {
       {token && status !== 'store_error' && (
         <LinkSheet key={token} token={token} onOpened={handleOpened} onClose={() => setToken(null)} />
       )}
-      {isPasswordPromptDue && status === 'signed_in' && (
-        <PasswordPrompt onShown={() => setIsPasswordPromptDue(false)} />
+      {passwordParams && status === 'signed_in' && (
+        <PasswordPrompt params={passwordParams} onShown={() => setPasswordParams(null)} />
       )}
     </>
   );

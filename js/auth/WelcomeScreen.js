@@ -2,7 +2,7 @@ import Joi from 'joi';
 import {useEffect} from 'react';
 import {Keyboard, View} from 'react-native';
 import {logIn} from '../api/auth';
-import {Banner, Button, Icon, Screen, Text, Touchable} from '../components';
+import {Banner, Button, Icon, Screen, Text, Touchable, useIsShortWindow} from '../components';
 import {authStrings} from '../strings/auth';
 import {useApiClient, useSession} from '../sync';
 import {createStylesHook, radii, sizes, spacing} from '../theme';
@@ -10,11 +10,9 @@ import {emailSchema, passwordSchema} from './credentialSchemas';
 import {EmailField} from './EmailField';
 import {FieldLink} from './FieldLink';
 import {PasswordField} from './PasswordField';
-import {useAccountAction} from './useAccountAction';
 import {useAccountForm} from './useAccountForm';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';
-import {useIsShortWindow} from './useIsShortWindow';
-import {useSendSignInLink} from './useSendSignInLink';
+import {useLinkRequest} from './useLinkRequest';
 import {SHEET_OVERLAP, WelcomeHero} from './WelcomeHero';
 
 const strings = authStrings.welcome;
@@ -51,11 +49,10 @@ export function WelcomeScreen({navigation, route}) {
   const styles = useStyles();
   const client = useApiClient();
   const {signIn, signOutReason} = useSession();
-  const sendSignInLink = useSendSignInLink();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isShort = useIsShortWindow();
 
-  const linkRequest = useAccountAction(sendSignInLink, {
+  const linkRequest = useLinkRequest({
     onSuccess: (_data, {email}) => navigation.navigate('CheckEmail', {email}),
   });
   const {control, getValues, setValue, setFocus, clearErrors, submit, isSubmitting, submitError} = useAccountForm({

@@ -1,8 +1,8 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 import {failWithNetworkError, replyError} from '../../test/fakeApi';
-import {flushPromises, renderApp} from '../../test/renderApp';
-import {enterText, pressButton} from '../../test/userActions';
+import {renderApp} from '../../test/renderApp';
+import {enterText, pressButton, pressReturnKey} from '../../test/userActions';
 
 function renderWelcome(options) {
   return renderApp({isSignedIn: false, ...options});
@@ -66,8 +66,7 @@ describe('signing in with a password', () => {
   test('the return key sends no second request while the first is in flight', async () => {
     const {api} = await renderWelcome({routes: {'POST /auth/login': () => new Promise(() => {})}});
     await signIn();
-    fireEvent(screen.getByLabelText('Password'), 'submitEditing');
-    await flushPromises();
+    await pressReturnKey('Password');
     expect(api.getRequests('POST /auth/login')).toHaveLength(1);
   });
 });
@@ -125,7 +124,7 @@ describe('requesting a link', () => {
   test('sends it to the typed email and says so', async () => {
     const {api} = await renderWelcome({routes});
     await requestLink();
-    expect(api.getRequests('POST /auth/magic-link')[0].body).toEqual({email: 'mia@example.com'});
+    expect(api.getRequests('POST /auth/magic-link')[0].body).toEqual({email: 'mia@example.com', purpose: 'sign_in'});
     expect(screen.getByText('We’ve sent a link to mia@example.com')).toBeOnTheScreen();
   });
 

@@ -1,8 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {previewLink, verifyLink} from '../api/emailLinks';
-import {useServices} from '../services/ServicesContext';
 import {useApiClient, useSession} from '../sync';
-import {consumeRecoveryRequest} from './recoveryRequest';
 import {useAccountAction} from './useAccountAction';
 
 /**
@@ -19,19 +17,14 @@ async function exchangeLink(client, token, {userId, isSwitchConfirmed}) {
   if (isSignedIn && !isOwnerSignedIn && !isSwitchConfirmed) {
     return {...link, blockedReason: 'other_user'};
   }
-  return {...link, isOwnerSignedIn, tokens: await verifyLink(client, token, {isOwnerSignedIn})};
+  const tokens = await verifyLink(client, token, {isOwnerSignedIn});
+  return {...link, tokens, isPasswordRemoved: link.isAccountUnconfirmed && !isOwnerSignedIn};
 }
 
-/** Confirming an email without being signed in removes the account's password, so that user needs a new one too. */
-function isNewPasswordNeeded(storage, {purpose, isOwnerSignedIn}) {
-  return purpose === 'sign_in' ? consumeRecoveryRequest(storage) : !isOwnerSignedIn;
-}
-
-/** Opens the link of `token` on mount, and calls `onOpened({purpose, email, needsNewPassword})` after the sign-in. */
+/** Opens the link of `token` on mount, and calls `onOpened({purpose, email, isPasswordRemoved})` after the sign-in. */
 export function useLinkOpening(token, onOpened) {
   const client = useApiClient();
   const {userId, signIn} = useSession();
-  const {storage} = useServices();
   // A link works once, so a retry after a failed sign-in continues with the tokens that it already gave.
   const usedLinkRef = useRef(null);
   const attemptClientRef = useRef(client);
@@ -42,7 +35,7 @@ export function useLinkOpening(token, onOpened) {
     if (link.tokens) {
       usedLinkRef.current = link;
       await signIn(link.tokens);
-      onOpened({purpose: link.purpose, email: link.email, needsNewPassword: await isNewPasswordNeeded(storage, link)});
+      onOpened(link);
     }
     return link;
   });

@@ -37,4 +37,5 @@ export {useAnimationDuration} from './useAnimationDuration';
 export {useAnnouncement} from './useAnnouncement';
 export {useDiscardGuard} from './useDiscardGuard';
 export {useFieldScroller} from './useFieldScrolling';
+export {useIsShortWindow} from './useIsShortWindow';
 export {useSaveErrorHandler} from './useSaveErrorHandler';

@@ -7,10 +7,10 @@ import {useUser} from '../sync';
 import {createStylesHook, radii, sizes, spacing} from '../theme';
 import {ProgressRing} from './ProgressRing';
 
-function Figure({value, caption}) {
+function Figure({value, caption, color = 'heroText'}) {
   return (
     <View accessible>
-      <Text variant="headline" color="heroText">
+      <Text variant="headline" color={color}>
         {value}
       </Text>
       <Text variant="secondary" color="heroTextSecondary">
@@ -27,7 +27,7 @@ function Figures({progress}) {
   return (
     <>
       {status === 'hours_met' ? (
-        <Figure value={dashboardStrings.hoursMet} caption={dashboardStrings.hoursMetCaption} />
+        <Figure value={dashboardStrings.hoursMet} caption={dashboardStrings.hoursMetCaption} color="heroAccent" />
       ) : (
         <Figure
           value={formatHours(effectiveOutstandingHours)}

@@ -14,6 +14,7 @@ import {
   Screen,
   SectionHeader,
   SkeletonList,
+  useIsShortWindow,
 } from '../components';
 import {EndedBookingCard} from '../courses/EndedBookingCard';
 import {ReminderBanners} from '../reminders/ReminderBanners';
@@ -44,7 +45,7 @@ function LoggingButtons() {
   );
 }
 
-function EmptyLogbookCard() {
+function EmptyLogbookCard({children}) {
   const hasEarlierActivities = useActivities().length > 0;
   const {title, message, newCycleMessage} = dashboardStrings.empty;
   return (
@@ -54,7 +55,7 @@ function EmptyLogbookCard() {
         icon="notebook-plus-outline"
         title={title}
         message={hasEarlierActivities ? newCycleMessage : message}>
-        <LoggingButtons />
+        {children}
       </EmptyState>
     </Card>
   );
@@ -107,12 +108,38 @@ function FirstSyncContent({isSyncing, onRetry}) {
   );
 }
 
+/** Any number of cards can apply at once, so only hours at risk and a closed cycle come before the category figures. */
+function OverviewContent({progress, isOnline}) {
+  const isShort = useIsShortWindow();
+  const isEmpty = progress.activityCount === 0;
+  return (
+    <>
+      {isEmpty && !isShort ? (
+        <EmptyLogbookCard>
+          <LoggingButtons />
+        </EmptyLogbookCard>
+      ) : (
+        <LoggingButtons />
+      )}
+      <SyncProblemBanner />
+      <UnverifiedCodeCard />
+      <ClosedCycleCards />
+      {isEmpty && isShort && <EmptyLogbookCard />}
+      <CategoryCard progress={progress} />
+      {!isOnline && <Banner tone="warning" icon="cloud-off-outline" message={dashboardStrings.offline} />}
+      <EndedBookingCard />
+      <RenewalCard />
+      <ReminderBanners />
+      <ConfirmEmailCard />
+    </>
+  );
+}
+
 export function DashboardScreen() {
   const {cycle, progress} = useCycleProgress();
   const {hasPulled, isOnline, isSyncing} = useSyncStatus();
   const {sync} = useLogbook();
   const {loading, unavailable} = dashboardStrings.firstSync;
-  const hasActivities = progress.activityCount > 0;
 
   return (
     <Screen
@@ -125,19 +152,7 @@ export function DashboardScreen() {
       }
       refreshControl={<PullToRefresh isOnHero onRefresh={() => sync()} />}>
       {hasPulled ? (
-        <>
-          {hasActivities && <LoggingButtons />}
-          {!isOnline && <Banner tone="warning" icon="cloud-off-outline" message={dashboardStrings.offline} />}
-          <SyncProblemBanner />
-          <UnverifiedCodeCard />
-          <ClosedCycleCards />
-          <RenewalCard />
-          <ReminderBanners />
-          <EndedBookingCard />
-          {!hasActivities && <EmptyLogbookCard />}
-          <CategoryCard progress={progress} />
-          <ConfirmEmailCard />
-        </>
+        <OverviewContent progress={progress} isOnline={isOnline} />
       ) : (
         <FirstSyncContent isSyncing={isSyncing} onRetry={() => sync()} />
       )}

@@ -1,6 +1,7 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildActivity, buildUser} from '../../test/builders';
-import {flushPromises, renderApp} from '../../test/renderApp';
+import {renderApp} from '../../test/renderApp';
+import {pressButton} from '../../test/userActions';
 
 const CREATED_AT = '2026-02-01T00:00:00.000Z';
 
@@ -68,6 +69,13 @@ describe('progress', () => {
     expect(titles).toEqual(['Day 6', 'Day 5', 'Day 4', 'Day 3', 'Day 2']);
   });
 
+  test('the logging buttons and category figures come before the prompts', async () => {
+    await renderDashboard({user: {registrationExpiry: '2026-11-30', emailConfirmed: false}});
+    const expectedTexts = ['Add manually', 'Non-clinical', 'Have you renewed your registration?', 'Confirm your email'];
+    const texts = screen.getAllByText(/./).map(element => element.props.children);
+    expect(texts.filter(text => expectedTexts.includes(text))).toEqual(expectedTexts);
+  });
+
   test('no total shows before the first pull completes', async () => {
     await renderDashboard({activities: buildActivities(23.5, 4), hasPulled: false, isOnline: false});
     expect(screen.getByText(/hasn’t reached this phone yet/)).toBeOnTheScreen();
@@ -98,6 +106,12 @@ describe('cycle rollover', () => {
     expect(titles).toEqual(['Your 2028–2031 cycle has closed', 'Your 2025–2028 cycle has closed']);
   });
 
+  test('each card opens the summary of its own cycle', async () => {
+    await renderDashboard({now: '2032-02-01T08:00:00+11:00'});
+    await pressButton('View its summary');
+    expect(screen.getByRole('heading', {name: 'CPD summary 2025–2028'})).toBeOnTheScreen();
+  });
+
   test('a cycle that closed before sign-up gets no card', async () => {
     await renderDashboard();
     expect(screen.queryByText(/cycle has closed/)).toBeNull();
@@ -105,7 +119,7 @@ describe('cycle rollover', () => {
 
   test('a dismissed card stays dismissed after a restart', async () => {
     const {restartApp} = await renderDashboard({now: '2029-02-01T08:00:00+11:00'});
-    fireEvent.press(screen.getByRole('button', {name: 'Dismiss'}));
+    await pressButton('Dismiss');
     await restartApp();
     expect(screen.queryByText(/cycle has closed/)).toBeNull();
   });
@@ -119,15 +133,13 @@ describe('registration renewal', () => {
 
   test('one tap moves a passed expiry to the next 30 November', async () => {
     const {api} = await renderDashboard({user: {registrationExpiry: '2026-11-30'}});
-    fireEvent.press(screen.getByRole('button', {name: 'Yes, to 30 Nov 2027'}));
-    await flushPromises();
+    await pressButton('Yes, to 30 Nov 2027');
     expect(api.getRequests('PUT /me')[0].body).toEqual({registrationExpiry: '2027-11-30'});
   });
 
   test('"Not yet" hides the question', async () => {
     await renderDashboard({user: {registrationExpiry: '2026-11-30'}});
-    fireEvent.press(screen.getByRole('button', {name: 'Not yet'}));
-    await flushPromises();
+    await pressButton('Not yet');
     expect(screen.queryByText('Have you renewed your registration?')).toBeNull();
   });
 });

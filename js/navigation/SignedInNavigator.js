@@ -5,6 +5,7 @@ import {cvScreens} from '../cv/screens';
 import {evidenceScreens} from '../evidence/screens';
 import {evidenceExportScreens} from '../evidenceExport/screens';
 import {OnboardingNavigator} from '../onboarding/OnboardingNavigator';
+import {hasProfile} from '../onboarding/profileForm';
 import {ReminderScheduler} from '../reminders/ReminderScheduler';
 import {reportScreens} from '../reports/screens';
 import {scanScreens} from '../scan/screens';
@@ -26,14 +27,13 @@ const SCREENS = [
 ];
 
 export function SignedInNavigator() {
-  const {id, fullName, profession, division, registrationNo, registrationExpiry} = useUser();
-  const hasProfile = [fullName, profession, division, registrationNo, registrationExpiry].every(Boolean);
+  const user = useUser();
   // A sign-in link can switch accounts; the keys discard every screen and form of the previous user.
-  if (!hasProfile) {
-    return <OnboardingNavigator key={id} />;
+  if (!hasProfile(user)) {
+    return <OnboardingNavigator key={user.id} />;
   }
   return (
-    <Fragment key={id}>
+    <Fragment key={user.id}>
       <ScreenStack screens={SCREENS} />
       <ReminderScheduler />
     </Fragment>

@@ -5,6 +5,7 @@ import {Field, Icon, RadioCardField, SelectField, Text, TextField} from '../comp
 import {InputBox} from '../components/form/InputBox';
 import {PROFESSION_LABELS, SPECIALTY_LABELS} from '../strings/labels';
 import {profileStrings} from '../strings/onboarding';
+import {ConditionalField} from './ConditionalField';
 
 const DIVISION_OPTIONS = [
   {value: false, label: profileStrings.generalDentist},
@@ -39,7 +40,7 @@ export function AboutFields() {
         label={profileStrings.division}
         options={DIVISION_OPTIONS}
       />
-      {isSpecialist && (
+      <ConditionalField isVisible={isSpecialist}>
         <SelectField
           control={control}
           name="specialty"
@@ -47,7 +48,7 @@ export function AboutFields() {
           placeholder={profileStrings.specialtyPlaceholder}
           options={SPECIALTY_OPTIONS}
         />
-      )}
+      </ConditionalField>
     </>
   );
 }

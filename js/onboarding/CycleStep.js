@@ -1,11 +1,12 @@
-import {useMutation} from '@tanstack/react-query';
 import {calculateRequiredHours, getCycleForDate} from 'cpd-rules';
 import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 import {updateUser} from '../api/me';
-import {Banner, Button, DividedList, IconTile, ListRow} from '../components';
+import {useAccountAction} from '../auth/useAccountAction';
+import {Banner, Button, DividedList, IconTile, ListRow, Text} from '../components';
+import {useRegisteredSinceDate} from '../reports/useRegisteredSinceDate';
 import {useToday} from '../services/useToday';
-import {commonStrings, getRequestErrorMessage} from '../strings/common';
+import {commonStrings} from '../strings/common';
 import {CATEGORY_LONG_LABELS} from '../strings/labels';
 import {onboardingStrings} from '../strings/onboarding';
 import {useApiClient, useLogbook} from '../sync';
@@ -19,6 +20,7 @@ export function CycleStep() {
   const today = useToday();
   const client = useApiClient();
   const {applyServerUser} = useLogbook();
+  const [, setRegisteredSinceDate] = useRegisteredSinceDate();
   const profile = toProfile(useWatch());
   const cycle = getCycleForDate(today, profile.profession);
   const requirement = calculateRequiredHours(cycle, profile);
@@ -26,14 +28,19 @@ export function CycleStep() {
     profile.firstRegistrationDate > cycle.startDate ? profile.firstRegistrationDate : cycle.startDate;
 
   // A stored profile replaces onboarding with the tabs, so success needs no navigation.
-  const save = useMutation({mutationFn: async () => applyServerUser(await updateUser(client, profile))});
+  const save = useAccountAction(async () => {
+    const user = await updateUser(client, profile);
+    // Step 2 has answered for this cycle, so exporting it after it closes must not ask again.
+    await setRegisteredSinceDate(profile.firstRegistrationDate ? null : cycle.startDate);
+    await applyServerUser(user);
+  });
 
   return (
     <StepScreen
       stepNumber={3}
       title={strings.title}
       subtitle={strings.subtitle}
-      error={save.error && getRequestErrorMessage(save.error)}
+      error={save.errorMessage}
       footer={
         <Button
           label={save.error ? commonStrings.retry : strings.start}
@@ -64,6 +71,11 @@ export function CycleStep() {
         </DividedList>
       </View>
       <Banner icon="history" message={strings.invitation(countsFromDate)} />
+      {!profile.firstRegistrationDate && (
+        <Text variant="caption" color="textSecondary">
+          {strings.proRataReminder(cycle.startDate)}
+        </Text>
+      )}
     </StepScreen>
   );
 }

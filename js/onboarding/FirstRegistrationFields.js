@@ -3,6 +3,7 @@ import {useFormContext, useWatch} from 'react-hook-form';
 import {DateField, RadioCardField} from '../components';
 import {useToday} from '../services/useToday';
 import {profileStrings} from '../strings/onboarding';
+import {ConditionalField} from './ConditionalField';
 
 const strings = profileStrings.firstRegistration;
 
@@ -19,7 +20,7 @@ export function FirstRegistrationFields({cycle}) {
   return (
     <>
       <RadioCardField control={control} name="hasFirstRegistrationDate" label={strings.question} options={options} />
-      {hasDate && (
+      <ConditionalField isVisible={hasDate}>
         <DateField
           control={control}
           name="firstRegistrationDate"
@@ -28,7 +29,7 @@ export function FirstRegistrationFields({cycle}) {
           minimumDate={cycle.startDate}
           maximumDate={today}
         />
-      )}
+      </ConditionalField>
     </>
   );
 }

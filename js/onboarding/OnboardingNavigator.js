@@ -1,6 +1,8 @@
 import {useEffect} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {ScreenStack} from '../navigation/ScreenStack';
+import {ChangeEmailScreen} from '../settings/ChangeEmailScreen';
+import {ChangePasswordScreen} from '../settings/ChangePasswordScreen';
 import {useLocalValue} from '../sync';
 import {AboutStep} from './AboutStep';
 import {CycleStep} from './CycleStep';
@@ -11,6 +13,9 @@ const SCREENS = [
   {name: 'AboutStep', component: AboutStep},
   {name: 'RegistrationStep', component: RegistrationStep},
   {name: 'CycleStep', component: CycleStep},
+  // The names differ from those in Settings, or React Navigation would keep these routes when the tabs replace this stack.
+  {name: 'OnboardingChangeEmail', component: ChangeEmailScreen},
+  {name: 'OnboardingChangePassword', component: ChangePasswordScreen},
 ];
 
 /** The steps share one form, so Back keeps every value. Each change is also stored as a draft for the next launch. */

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
+import {FormIntroduction} from '../auth/FormIntroduction';
 import {FormScreen, IconButton, Text} from '../components';
 import {commonStrings} from '../strings/common';
 import {onboardingStrings} from '../strings/onboarding';
@@ -25,17 +26,9 @@ function StepHeader({stepNumber, onBack}) {
 
 /** The frame of an onboarding step. Other props go to `FormScreen`. */
 export function StepScreen({stepNumber, title, subtitle, onBack, children, ...props}) {
-  const styles = useStyles();
   return (
     <FormScreen header={<StepHeader stepNumber={stepNumber} onBack={onBack} />} {...props}>
-      <View style={styles.titles}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text variant="secondary" color="textSecondary">
-          {subtitle}
-        </Text>
-      </View>
+      <FormIntroduction title={title} subtitle={subtitle} />
       {children}
     </FormScreen>
   );
@@ -52,5 +45,4 @@ const useStyles = createStylesHook(({colors, tones}) => ({
   segment: {flex: 1, height: 6, marginRight: 6, borderRadius: radii.pill, backgroundColor: colors.divider},
   reachedSegment: {backgroundColor: tones.primary.bar},
   count: {marginLeft: 6},
-  titles: {gap: 6, marginTop: spacing.xs},
 }));

@@ -6,9 +6,13 @@ import {
   normalizeRegistrationNo,
 } from 'cpd-rules';
 import Joi from 'joi';
-import {commonStrings} from '../strings/common';
+import {createLineSchema} from '../components/form/textSchemas';
 import {profileStrings} from '../strings/onboarding';
 import {getRegistrationNoError} from './registrationChecks';
+
+const fullNameSchema = createLineSchema(LIMITS.fullNameLength).messages({
+  'string.empty': profileStrings.fullNameRequired,
+});
 
 function validateRegistrationNo(text, helpers) {
   const error = getRegistrationNoError(text);
@@ -21,13 +25,7 @@ function validateNotInFuture(date, helpers) {
 
 /** The form behind onboarding and Edit profile. The resolver's context is `{today}`. */
 export const profileSchema = Joi.object({
-  fullName: Joi.string()
-    .trim()
-    .max(LIMITS.fullNameLength)
-    .messages({
-      'string.empty': profileStrings.fullNameRequired,
-      'string.max': commonStrings.tooLong(LIMITS.fullNameLength),
-    }),
+  fullName: fullNameSchema,
   isSpecialist: Joi.boolean(),
   specialty: Joi.any()
     .when('isSpecialist', {is: true, then: Joi.invalid(null)})
@@ -39,6 +37,10 @@ export const profileSchema = Joi.object({
     .when('hasFirstRegistrationDate', {is: true, then: Joi.string().custom(validateNotInFuture)})
     .messages({'string.base': profileStrings.firstRegistration.dateRequired}),
 });
+
+export function hasProfile({fullName, profession, division, registrationNo, registrationExpiry}) {
+  return [fullName, profession, division, registrationNo, registrationExpiry].every(Boolean);
+}
 
 /** Returns the form's values for `user`, whose profile fields are null before onboarding. */
 export function toProfileFormValues(user, today) {
@@ -57,7 +59,7 @@ export function toProfileFormValues(user, today) {
 /** Returns the body of `PUT /me` for the form's `values`. */
 export function toProfile(values) {
   return {
-    fullName: values.fullName.trim().replace(/\s+/g, ' '),
+    fullName: fullNameSchema.validate(values.fullName).value,
     profession: DEFAULT_PROFESSION,
     division: values.isSpecialist ? values.specialty : GENERAL_DIVISION,
     registrationNo: normalizeRegistrationNo(values.registrationNo),

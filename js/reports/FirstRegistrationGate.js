@@ -14,7 +14,8 @@ import {
 } from '../components';
 import {useToday} from '../services/useToday';
 import {reportStrings} from '../strings/reports';
-import {useLocalValue, useLogbook, useUser} from '../sync';
+import {useLogbook, useUser} from '../sync';
+import {useRegisteredSinceDate} from './useRegisteredSinceDate';
 
 const strings = reportStrings.registrationQuestion;
 
@@ -60,7 +61,7 @@ export function FirstRegistrationGate({title, cycle, children}) {
   const today = useToday();
   const {updateProfile} = useLogbook();
   const handleSaveError = useSaveErrorHandler();
-  const [registeredSinceDate, setRegisteredSinceDate] = useLocalValue('registeredSinceDate', null);
+  const [registeredSinceDate, setRegisteredSinceDate] = useRegisteredSinceDate();
   const [isEnteringDate, setIsEnteringDate] = useState(false);
 
   const isConfirmed = registeredSinceDate !== null && registeredSinceDate <= cycle.startDate;

@@ -12,7 +12,7 @@ function renderChangePassword(handler = () => user) {
   const routes = {
     [ROUTE]: handler,
     'POST /auth/magic-link': () => {},
-    'POST /auth/magic-link/preview': () => ({purpose: 'sign_in', email: user.email, userId: user.id}),
+    'POST /auth/magic-link/preview': () => ({purpose: 'reset_password', email: user.email, userId: user.id}),
     'POST /auth/magic-link/verify': createTokens,
   };
   return renderSettings({rowName: 'Change password', routes});

@@ -11,7 +11,7 @@ export function CrashReportsRow() {
   const [isEnabled, setIsEnabled] = useState(false);
 
   useEffect(() => {
-    crashReporter.isEnabled().then(setIsEnabled);
+    crashReporter.isEnabled().then(setIsEnabled, error => crashReporter.recordError(error));
   }, [crashReporter]);
 
   function changeSetting(value) {

@@ -2,8 +2,7 @@ import Joi from 'joi';
 import {passwordSchema} from '../auth/credentialSchemas';
 import {FieldLink} from '../auth/FieldLink';
 import {PasswordField} from '../auth/PasswordField';
-import {useAccountAction} from '../auth/useAccountAction';
-import {useSendSignInLink} from '../auth/useSendSignInLink';
+import {useLinkRequest} from '../auth/useLinkRequest';
 import {Banner, useAnnouncement} from '../components';
 import {settingsStrings} from '../strings/settings';
 import {useUser} from '../sync';
@@ -23,7 +22,7 @@ export function getCurrentPasswordSchema(isRequired) {
 /** The form's `currentPassword` field, with a recovery link for a user who has forgotten it. */
 export function CurrentPasswordField(props) {
   const {email} = useUser();
-  const {mutate, isPending, isSuccess, errorMessage} = useAccountAction(useSendSignInLink());
+  const {mutate, isPending, isSuccess, errorMessage} = useLinkRequest();
   useAnnouncement(isSuccess ? strings.linkSent(email) : null);
   return (
     <>

@@ -6,6 +6,9 @@ import {pressButton} from '../../test/userActions';
 
 const ROUTE = 'DELETE /me';
 
+beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-11T10:00:00+11:00'), advanceTimers: true}));
+afterEach(() => jest.useRealTimers());
+
 function renderDeleteAccount(options) {
   const activities = [
     buildActivity({endDate: '2026-03-02', evidence: [buildEvidence({isDownloaded: true})]}),
@@ -25,7 +28,13 @@ test('offers an export of each cycle that has activities', async () => {
   expect(screen.getByText('1 activity and 1 evidence file')).toBeOnTheScreen();
 });
 
-test('an export opens for its cycle', async () => {
+test('a cycle with evidence is exported with it', async () => {
+  await renderDeleteAccount({isOnline: false});
+  await pressButton(/^Export 2025–2028/);
+  expect(screen.getByRole('heading', {name: 'Export with evidence'})).toBeOnTheScreen();
+});
+
+test('a cycle without evidence is exported as a summary', async () => {
   await renderDeleteAccount();
   await pressButton(/^Export 2022–2025/);
   expect(screen.getByRole('heading', {name: 'CPD summary 2022–2025'})).toBeOnTheScreen();

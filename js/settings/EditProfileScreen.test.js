@@ -1,10 +1,8 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildUser} from '../../test/builders';
-import {flushPromises} from '../../test/renderApp';
+import {NAME_LABEL} from '../../test/onboardingScreens';
 import {renderSettings} from '../../test/settingsScreens';
-import {enterText, pressButton} from '../../test/userActions';
-
-const NAME_LABEL = 'Full name, as registered';
+import {enterText, pickDate, pressButton} from '../../test/userActions';
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-11T10:00:00+11:00'), advanceTimers: true}));
 afterEach(() => jest.useRealTimers());
@@ -13,10 +11,8 @@ function renderEditProfile(options) {
   return renderSettings({rowName: /^Edit profile/, ...options});
 }
 
-async function selectFirstRegistrationDate({services}, date) {
-  await pressButton(/^First registration date/);
-  act(() => services.datePicker.confirmDate(date));
-  await flushPromises();
+function selectFirstRegistrationDate({services}, date) {
+  return pickDate(services, 'First registration date', date);
 }
 
 test('a change made offline shows at once and is sent on reconnecting', async () => {

@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {Card, Icon, Text, Touchable} from '../components';
 import {getDivisionLabel} from '../strings/labels';
+import {getInitials} from '../strings/personName';
 import {settingsStrings} from '../strings/settings';
 import {useUser} from '../sync';
 import {createStylesHook, radii, spacing} from '../theme';
-import {getInitials} from './initials';
 
 export function ProfileCard() {
   const styles = useStyles();

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {DividedList, ListRow, Text, useAnnouncement} from '../components';
 import {useToday} from '../services/useToday';
 import {formatHours} from '../strings/format';
+import {onboardingStrings} from '../strings/onboarding';
 import {settingsStrings} from '../strings/settings';
 import {useUser} from '../sync';
 import {createStylesHook, radii, spacing} from '../theme';
@@ -14,7 +15,7 @@ function describeRequirement(requirement) {
   if (requirement.requiredHours === 0) {
     return strings.notRegistered;
   }
-  return requirement.isProRated ? strings.estimate(requirement) : strings.fullHours;
+  return requirement.isProRated ? onboardingStrings.cycle.estimateTitle(requirement) : strings.fullHours;
 }
 
 function CycleRow({cycle, previous, next}) {

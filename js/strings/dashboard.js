@@ -1,9 +1,8 @@
 import {formatCount, formatCycleYears, formatDate, formatHours, formatLongDate, formatNumber} from './format';
-
-const TITLE_PATTERN = /^((dr|doctor|mr|mrs|ms|miss|mx|prof|professor|a\/prof|assoc|associate)\.?\s+)+/i;
+import {getFirstName} from './personName';
 
 export const dashboardStrings = {
-  greeting: fullName => `Hi ${fullName.replace(TITLE_PATTERN, '').split(/\s/)[0]}`,
+  greeting: fullName => `Hi ${getFirstName(fullName)}`,
   settings: 'Settings',
   scan: 'Scan',
   ringCaption: requiredHours => `of ${formatCount(requiredHours, 'hour')}`,

@@ -46,18 +46,24 @@ export const onboardingStrings = {
   continue: 'Continue',
   about: {title: 'About you', subtitle: 'This appears on your CPD summary.'},
   registration: {title: 'Your registration', subtitle: 'It’s on your Ahpra certificate of registration.'},
-  signOut: {
-    signedInAs: email => `Signed in as ${email}`,
-    action: 'Sign out',
+  account: {
+    confirmed: email => `Signed in as ${email}`,
+    unconfirmed: email => `We’ve sent a confirmation link to ${email}. You can open it later.`,
+    changeEmail: 'Change email',
+    signOut: 'Sign out',
+  },
+  signOutDialog: {
     title: 'Sign out?',
-    message: 'Your account is kept. You can finish setting up when you next sign in.',
+    message: 'Your account is kept, and you can set up your logbook when you next sign in.',
+    confirmLabel: 'Sign out',
+    cancelLabel: 'Stay signed in',
   },
   cycle: {
     title: 'Your CPD cycle',
     subtitle: 'Set by the Dental Board of Australia.',
     hoursUnit: hours => (hours === 1 ? 'hour' : 'hours'),
     requiredBy: date => `required by ${formatLongDate(date)}`,
-    estimatedBy: date => `estimated, by ${formatLongDate(date)}`,
+    estimatedBy: date => `by ${formatLongDate(date)}, as an estimate`,
     today: 'Today',
     timeline: (cycle, daysLeft) =>
       `The cycle runs from ${formatLongDate(cycle.startDate)} to ${formatLongDate(cycle.endDate)}, with ${formatCount(daysLeft, 'day')} left`,
@@ -68,6 +74,8 @@ export const onboardingStrings = {
     estimateWorking: ({fullRequiredHours, monthsRemaining, cycleMonths, requiredHours}) =>
       `${fullRequiredHours} hours × ${monthsRemaining} ÷ ${cycleMonths}, rounded up, is ${formatNumber(requiredHours)}. The Board can confirm your figure.`,
     invitation: date => `CPD you’ve done since ${formatLongDate(date)} counts. You can add it next.`,
+    proRataReminder: date =>
+      `First registered on or after ${formatLongDate(date)}? Go back a step to pro-rate your hours.`,
     start: 'Start my logbook',
   },
 };

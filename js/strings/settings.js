@@ -79,7 +79,6 @@ export const settingsStrings = {
     cycle: cycle => `${formatCycleYears(cycle)} cycle`,
     notRegistered: 'Not registered in this cycle',
     fullHours: 'The full hours apply',
-    estimate: ({monthsRemaining, cycleMonths}) => `An estimate, for ${monthsRemaining} of ${cycleMonths} months`,
     previousHours: hours => `was ${formatHours(hours)}`,
     confirmTitle: 'Change your required hours?',
     change: ({cycle, previous, next}) =>
@@ -114,6 +113,11 @@ export const settingsStrings = {
     setTitle: 'Set a password',
     recoveryTitle: 'Choose a new password',
     introduction: email => `You’ll use it to sign in as ${email}. Any other phones will be signed out.`,
+    removedNotice: {
+      title: 'Your email is confirmed',
+      message:
+        'You weren’t signed in when you opened the link, so to keep your account safe its old password no longer works.',
+    },
     label: 'New password',
     submit: 'Save password',
     saved: 'Password saved',
