@@ -22,10 +22,11 @@ function createTypeParsers() {
  * generation, where it keeps the result's rows alive until a full garbage collection. The callback form does not.
  */
 function createDialectPool(pool) {
+  const runQuery = promisify((client, text, values, callback) => client.query(text, values, callback));
   return {
     async connect() {
       const client = await pool.connect();
-      return {query: promisify(client.query).bind(client), release: client.release};
+      return {query: (text, values) => runQuery(client, text, values), release: client.release};
     },
     end: () => pool.end(),
   };

@@ -14,7 +14,7 @@ export function createProcessPool(workerUrl, logger) {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_TIMEOUT_MS,
-    execArgv: [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
+    execArgv: [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, '--expose-gc'],
     // glibc otherwise raises this threshold, and then keeps the memory of freed file buffers.
     env: {MALLOC_MMAP_THRESHOLD_: String(128 * 1024)},
   });

@@ -1,9 +1,14 @@
 const SCALAR_TYPES = ['string', 'number', 'boolean', 'enum', 'literal', 'null'];
 
+/** JSON.stringify gives the same text, but takes half as long again to reach it through `toJSON`. */
+const formatTimestamp = value => (value instanceof Date ? value.toISOString() : value);
+
 function createObjectProjection(shape) {
   const properties = Object.entries(shape).map(([key, schema]) => ({key, project: createProjection(schema)}));
+  // A copy of the template has every property from the start, so filling it reallocates nothing.
+  const template = Object.fromEntries(properties.map(({key}) => [key, undefined]));
   return value => {
-    const result = {};
+    const result = {...template};
     for (const {key, project} of properties) {
       result[key] = project(value[key]);
     }
@@ -20,12 +25,12 @@ function createUnionProjection({discriminator, options}) {
 
 /**
  * Compiles a zod schema into a function that copies only the declared properties of a value. Unlike `schema.parse`
- * it checks no formats, which keeps long lists cheap, and it passes a Date through for JSON.stringify to format.
+ * it checks no formats, which keeps long lists cheap.
  */
 export function createProjection(schema) {
   const {def} = schema;
   if (SCALAR_TYPES.includes(def.type)) {
-    return value => value;
+    return def.format === 'datetime' ? formatTimestamp : value => value;
   }
   if (def.innerType) {
     const project = createProjection(def.innerType);

@@ -16,6 +16,10 @@ describe('createProjection', () => {
     expect(createProjection(itemSchema.nullable())(null)).toBeNull();
   });
 
+  it.each([new Date('2027-01-11T04:00:00Z'), '2027-01-11T04:00:00.000Z'])('gives the timestamp %o as text', value => {
+    expect(createProjection(z.iso.datetime())(value)).toBe('2027-01-11T04:00:00.000Z');
+  });
+
   it('uses the matching option of a discriminated union', () => {
     const schema = z.discriminatedUnion('kind', [
       z.object({kind: z.literal('empty')}),
