@@ -1,8 +1,9 @@
 import {getYear, roundHours} from 'cpd-rules';
 import moment from 'moment';
 
+/** `Date.parse` reads YYYY-MM-DD as UTC. moment's own parser runs in JavaScript, and would dominate a long report. */
 function formatCalendarDate(date, pattern) {
-  return moment.utc(date, 'YYYY-MM-DD').format(pattern);
+  return moment.utc(Date.parse(date)).format(pattern);
 }
 
 /** "4 Dec 2026" */

@@ -1,13 +1,13 @@
 import {getSyncState, toLocalActivity} from './activityRecord';
 
-const compareDescending = (first, second) => Number(first < second) - Number(first > second);
-
 function compareNewestFirst(first, second) {
-  return (
-    compareDescending(first.endDate, second.endDate) ||
-    compareDescending(first.createdAt, second.createdAt) ||
-    compareDescending(first.id, second.id)
-  );
+  if (first.endDate !== second.endDate) {
+    return first.endDate > second.endDate ? -1 : 1;
+  }
+  if (first.createdAt !== second.createdAt) {
+    return first.createdAt > second.createdAt ? -1 : 1;
+  }
+  return Number(first.id < second.id) - Number(first.id > second.id);
 }
 
 function findSortedIndex(activities, activity) {
@@ -28,12 +28,12 @@ function replaceSorted(activities, removedActivities, addedActivities) {
   if (removedActivities.length === 0 && addedActivities.length === 0) {
     return activities;
   }
+  if (activities.length === 0) {
+    return addedActivities.sort(compareNewestFirst);
+  }
   const result = activities.slice();
   removedActivities.forEach(activity => result.splice(findSortedIndex(result, activity), 1));
-  // Sorted first, so that filling an empty list only appends.
-  addedActivities.sort(compareNewestFirst).forEach(activity => {
-    result.splice(findSortedIndex(result, activity), 0, activity);
-  });
+  addedActivities.forEach(activity => result.splice(findSortedIndex(result, activity), 0, activity));
   return result;
 }
 
