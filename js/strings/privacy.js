@@ -21,7 +21,7 @@ export const privacyStrings = {
     {
       icon: 'camera-outline',
       title: 'Camera and location',
-      text: 'The camera is used only to scan codes and photograph evidence. On Android, Google’s ML Kit reads codes on your phone and may send Google diagnostics, but not pictures. If you allow location, your position is saved with an activity when you scan its code, and at no other time. Photos are kept as you attach them, including any location recorded in the file.',
+      text: 'The camera is used only to scan codes and photograph evidence. On Android, Google’s ML Kit reads codes on your phone and sends Google usage and performance figures, which it may process outside Australia. It sends no pictures or codes. If you allow location, your position is saved with an activity when you scan its code, and at no other time. Photos are kept as you attach them, including any location recorded in the file.',
     },
     {
       icon: 'bug-outline',
