@@ -13,10 +13,15 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
   },
 }));
 
+const handleUncaughtError = jest.fn();
+
 function createReporter({isLinked = true} = {}) {
   jest.clearAllMocks();
   jest.spyOn(TurboModuleRegistry, 'get').mockReturnValueOnce(isLinked ? {} : null);
-  firebase.getCrashlytics.mockReturnValue({isCrashlyticsCollectionEnabled: true});
+  firebase.getCrashlytics.mockImplementation(() => {
+    ErrorUtils.setGlobalHandler(handleUncaughtError);
+    return {isCrashlyticsCollectionEnabled: true};
+  });
   return createCrashReporter();
 }
 
@@ -55,6 +60,23 @@ test('redacts email addresses and registration numbers from the message and the 
 
   expect(sentError.message).toBe('No profile for [email] with [registration number]');
   expect(sentError.stack).not.toMatch(/mia@|DEN000/);
+});
+
+test('redacts the name of an exported file', async () => {
+  const sentError = await getSentError(new Error('No such file /app/Caches/exports/7/CV Mia Tran.pdf'));
+
+  expect(sentError.message).toBe('No such file /app/Caches/exports/[file]');
+});
+
+test.each([
+  ['error', new Error('No profile for DEN0001234567')],
+  ['string', 'No profile for DEN0001234567'],
+])('redacts an uncaught %s before Firebase handles it', (_kind, thrownValue) => {
+  createReporter();
+
+  ErrorUtils.reportFatalError(thrownValue);
+
+  expect(handleUncaughtError).toHaveBeenCalledWith(new Error('No profile for [registration number]'), true);
 });
 
 test('keeps the original stack frames', async () => {
