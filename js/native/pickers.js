@@ -4,6 +4,7 @@ import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import uuid from 'react-native-uuid';
 
 import {nativeStrings} from '../strings/native';
+import {files} from './files';
 import {getParentDirectory, getSizeBytes, importFile, parseFileUri, removeIfExists, resolvePath} from './fileSystem';
 
 const PHOTO_OPTIONS = {
@@ -22,28 +23,38 @@ const KEPT_PHOTO_FORMATS = [
 ];
 const JPEG_FORMAT = {mimeType: 'image/jpeg', extension: 'jpg'};
 
+// iOS copies an empty file, which the caller then refuses by name while it keeps the other files.
+const ANDROID_EMPTY_FILE_ERROR = 'No data was copied to the destination file';
+
 function getExtension(fileName) {
   return fileName.match(/\.[a-z0-9]{1,5}$/i)?.[0].toLowerCase() ?? '';
 }
 
+function createPickedPath(fileName) {
+  return `cache/picked/${uuid.v4()}${getExtension(fileName)}`;
+}
+
 async function importPickedFile(absolutePath, {fileName, mimeType}) {
-  const path = `cache/picked/${uuid.v4()}${getExtension(fileName)}`;
+  const path = createPickedPath(fileName);
   await importFile(absolutePath, path);
   return {path, fileName, mimeType, sizeBytes: await getSizeBytes(resolvePath(path))};
 }
 
 async function importDocument({uri, name, type}) {
+  const description = {fileName: name ?? nativeStrings.unnamedDocument, mimeType: type ?? 'application/octet-stream'};
   // The document's own name may not be a valid file name here.
   const [copy] = await keepLocalCopy({files: [{uri, fileName: 'document'}], destination: 'cachesDirectory'});
+  if (copy.copyError === ANDROID_EMPTY_FILE_ERROR) {
+    const path = createPickedPath(description.fileName);
+    await files.writeText(path, '');
+    return {path, ...description, sizeBytes: 0};
+  }
   if (copy.status !== 'success') {
     throw new Error(`Could not copy the picked document: ${copy.copyError}`);
   }
   const copyPath = parseFileUri(copy.localUri);
   try {
-    return await importPickedFile(copyPath, {
-      fileName: name ?? nativeStrings.unnamedDocument,
-      mimeType: type ?? 'application/octet-stream',
-    });
+    return await importPickedFile(copyPath, description);
   } finally {
     // `keepLocalCopy` creates a directory per call.
     await removeIfExists(getParentDirectory(copyPath));

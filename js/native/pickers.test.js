@@ -68,6 +68,22 @@ describe('pickDocuments', () => {
     expect(await pickers.pickDocuments()).toEqual([]);
   });
 
+  test('answers an empty file, which Android refuses to copy, beside the other files', async () => {
+    answerDocument();
+    pick.mockResolvedValue([
+      {uri: 'content://documents/6', name: 'Empty.pdf', type: 'application/pdf', size: 0},
+      {uri: 'content://documents/7', name: 'CPR.pdf', type: 'application/pdf', size: 4},
+    ]);
+    keepLocalCopy.mockResolvedValueOnce([
+      {status: 'error', sourceUri: 'content://documents/6', copyError: 'No data was copied to the destination file'},
+    ]);
+
+    expect(await pickers.pickDocuments()).toMatchObject([
+      {fileName: 'Empty.pdf', sizeBytes: 0},
+      {fileName: 'CPR.pdf', sizeBytes: 4},
+    ]);
+  });
+
   test('rejects when the library resolves with a failed copy', async () => {
     answerDocument();
     keepLocalCopy.mockResolvedValue([{status: 'error', sourceUri: 'content://documents/7', copyError: 'Offline'}]);
