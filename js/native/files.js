@@ -1,3 +1,4 @@
+import {fromByteArray} from 'base64-js';
 import BlobUtil from 'react-native-blob-util';
 
 import {download} from './download';
@@ -5,8 +6,8 @@ import {copyFile, getFileUri, removeIfExists, resolvePath, writeAtomically} from
 
 const {fs} = BlobUtil;
 
-function writeFile(path, content, encoding) {
-  return writeAtomically(path, temporaryPath => fs.writeFile(temporaryPath, content, encoding));
+function writeBase64(path, base64) {
+  return writeAtomically(path, temporaryPath => fs.writeFile(temporaryPath, base64, 'base64'));
 }
 
 export const files = {
@@ -14,8 +15,9 @@ export const files = {
   remove: async path => removeIfExists(resolvePath(path)),
   exists: async path => fs.exists(resolvePath(path)),
   readBase64: async path => fs.readFile(resolvePath(path), 'base64'),
-  writeBase64: (path, base64) => writeFile(path, base64, 'base64'),
-  writeText: (path, text) => writeFile(path, text, 'utf8'),
+  writeBase64,
+  // Encoded here, because iOS drops a leading byte order mark from a string that crosses into native code.
+  writeText: (path, text) => writeBase64(path, fromByteArray(new TextEncoder().encode(text))),
   getUri: async path => getFileUri(path),
   async getUploadPart({path, fileName, mimeType}) {
     // React Native reports an unreadable part as a network error, which would be retried as one.

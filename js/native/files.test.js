@@ -13,6 +13,12 @@ test('writes text as UTF-8 into a new directory', async () => {
   expect(getTextByPath()).toEqual({'/app/Caches/exports/log.csv': 'Nguyễn'});
 });
 
+test('keeps the byte order mark that Excel needs', async () => {
+  await files.writeText('cache/exports/log.csv', '\uFEFFNguyễn');
+
+  expect(getTextByPath()).toEqual({'/app/Caches/exports/log.csv': '\uFEFFNguyễn'});
+});
+
 test('reads back the base64 that it wrote', async () => {
   await files.writeBase64('documents/a.pdf', 'AP8Q');
 

@@ -15,6 +15,11 @@ function readContent(path) {
   return contents.get(path);
 }
 
+/** React Native converts a string with `stringWithUTF8String:` on iOS, which drops a leading byte order mark. */
+function toNativeString(text) {
+  return Platform.OS === 'ios' ? text.replace(/^\uFEFF/, '') : text;
+}
+
 function copyContent(sourcePath, targetPath) {
   if (!directories.has(targetPath.slice(0, targetPath.lastIndexOf('/')))) {
     throw new Error('The destination directory does not exist');
@@ -30,7 +35,7 @@ const fs = {
   exists: async path => listPathsUnder(path).length > 0,
   stat: async path => ({size: readContent(path).length}),
   readFile: async (path, encoding) => readContent(path).toString(encoding),
-  writeFile: async (path, content, encoding) => contents.set(path, Buffer.from(content, encoding)),
+  writeFile: async (path, content, encoding) => contents.set(path, Buffer.from(toNativeString(content), encoding)),
   cp: async (sourcePath, targetPath) => copyContent(sourcePath, targetPath),
   async mv(sourcePath, targetPath) {
     copyContent(sourcePath, targetPath);
