@@ -1,12 +1,12 @@
-import {TextInput, View} from 'react-native';
+import {View} from 'react-native';
 import {commonStrings} from '../strings/common';
-import {createStylesHook, radii, sizes, spacing, typography, useTheme} from '../theme';
+import {createStylesHook, radii, sizes, spacing, typography} from '../theme';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
+import {TextInput} from './TextInput';
 
 export function SearchBar({value, placeholder, onChangeText}) {
   const styles = useStyles();
-  const {colors} = useTheme();
   return (
     <View style={styles.bar}>
       <Icon name="magnify" color="textSecondary" />
@@ -15,8 +15,6 @@ export function SearchBar({value, placeholder, onChangeText}) {
         aria-label={placeholder}
         value={value}
         placeholder={placeholder}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.primary}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -1,7 +1,8 @@
 import {useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
-import {TextInput, View} from 'react-native';
-import {createStylesHook, sizes, spacing, typography, useTheme} from '../../theme';
+import {View} from 'react-native';
+import {createStylesHook, sizes, spacing, typography} from '../../theme';
+import {TextInput} from '../TextInput';
 import {useFieldScroller} from '../useFieldScrolling';
 import {Field} from './Field';
 import {InputBox} from './InputBox';
@@ -27,7 +28,6 @@ export function TextField({
   ...inputProps
 }) {
   const styles = useStyles();
-  const {colors} = useTheme();
   const {field, fieldState} = useController({control, name});
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useRef(null);
@@ -56,8 +56,6 @@ export function TextField({
             aria-label={label}
             accessibilityHint={error ?? hint}
             value={field.value}
-            placeholderTextColor={colors.textSecondary}
-            selectionColor={colors.primary}
             onChangeText={field.onChange}
             onFocus={handleFocus}
             onBlur={handleBlur}
