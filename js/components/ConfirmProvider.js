@@ -1,9 +1,9 @@
 import {createContext, useCallback, useContext, useState} from 'react';
-import {Keyboard, ScrollView, View} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
+import {ScrollView, View} from 'react-native';
 import {commonStrings} from '../strings/common';
 import {createStylesHook, radii, spacing} from '../theme';
 import {Button} from './Button';
+import {Modal, ModalHost} from './Modal';
 import {Text} from './Text';
 import {useAnnouncement} from './useAnnouncement';
 
@@ -21,40 +21,31 @@ function ConfirmDialog({title, message, confirmLabel, cancelLabel = commonString
   const styles = useStyles();
   useAnnouncement(title);
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={() => onAnswer(false)}
-        overlayAccessibilityLabel={commonStrings.close}
-        contentContainerStyle={styles.container}>
-        <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content}>
-            <Text role="heading" variant="headline">
-              {title}
-            </Text>
-            <Text color="textSecondary">{message}</Text>
-            <View style={styles.actions}>
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'destructive' : 'filled'}
-                onPress={() => onAnswer(true)}
-              />
-              <Button label={cancelLabel} variant="text" onPress={() => onAnswer(false)} />
-            </View>
-          </ScrollView>
-        </View>
-      </Modal>
-    </Portal>
+    <Modal isVisible onDismiss={() => onAnswer(false)} style={styles.wrapper} contentStyle={styles.container}>
+      <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Text role="heading" variant="headline">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+          <View style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'filled'}
+              onPress={() => onAnswer(true)}
+            />
+            <Button label={cancelLabel} variant="text" onPress={() => onAnswer(false)} />
+          </View>
+        </ScrollView>
+      </View>
+    </Modal>
   );
 }
 
 export function ConfirmProvider({children}) {
   const [request, setRequest] = useState(null);
 
-  const confirmAction = useCallback(options => {
-    Keyboard.dismiss();
-    return new Promise(resolve => setRequest({options, resolve}));
-  }, []);
+  const confirmAction = useCallback(options => new Promise(resolve => setRequest({options, resolve})), []);
 
   const handleAnswer = isConfirmed => {
     setRequest(null);
@@ -63,14 +54,17 @@ export function ConfirmProvider({children}) {
 
   return (
     <ConfirmContext.Provider value={confirmAction}>
-      {children}
-      {request && <ConfirmDialog {...request.options} onAnswer={handleAnswer} />}
+      <ModalHost>
+        {children}
+        {request && <ConfirmDialog {...request.options} onAnswer={handleAnswer} />}
+      </ModalHost>
     </ConfirmContext.Provider>
   );
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-  container: {maxHeight: '90%', marginHorizontal: spacing.xl, borderRadius: radii.sheet},
+  wrapper: {padding: spacing.xl},
+  container: {borderRadius: radii.sheet},
   dialog: {flexShrink: 1, borderRadius: radii.sheet, backgroundColor: colors.surface, overflow: 'hidden'},
   content: {gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md},
   actions: {gap: spacing.xs, marginTop: spacing.sm},

@@ -1,9 +1,7 @@
-import {useEffect} from 'react';
-import {Keyboard, ScrollView, View} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {commonStrings} from '../strings/common';
 import {createStylesHook, radii, spacing} from '../theme';
+import {Modal} from './Modal';
 import {Text} from './Text';
 
 /**
@@ -13,40 +11,31 @@ import {Text} from './Text';
 export function Sheet({isVisible, title, label = title, message, onDismiss, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (isVisible) {
-      Keyboard.dismiss();
-    }
-  }, [isVisible]);
-
   return (
-    <Portal>
-      <Modal
-        visible={isVisible}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={commonStrings.close}
-        style={styles.wrapper}
-        contentContainerStyle={styles.container}>
-        <View role="dialog" aria-modal aria-label={label} style={styles.sheet}>
-          <ScrollView contentContainerStyle={[styles.content, {paddingBottom: spacing.lg + insets.bottom}]}>
-            {title ? (
-              <Text role="heading" variant="headline">
-                {title}
-              </Text>
-            ) : null}
-            {message ? <Text color="textSecondary">{message}</Text> : null}
-            {children}
-          </ScrollView>
-        </View>
-      </Modal>
-    </Portal>
+    <Modal
+      isVisible={isVisible}
+      onDismiss={onDismiss}
+
+      style={styles.wrapper}
+      contentStyle={styles.container}>
+      <View role="dialog" aria-modal aria-label={label} style={styles.sheet}>
+        <ScrollView contentContainerStyle={[styles.content, {paddingBottom: spacing.lg + insets.bottom}]}>
+          {title ? (
+            <Text role="heading" variant="headline">
+              {title}
+            </Text>
+          ) : null}
+          {message ? <Text color="textSecondary">{message}</Text> : null}
+          {children}
+        </ScrollView>
+      </View>
+    </Modal>
   );
 }
 
 const useStyles = createStylesHook(({colors}) => ({
   wrapper: {justifyContent: 'flex-end', marginBottom: 0, paddingTop: spacing.xxl},
-  container: {maxHeight: '100%', borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet},
+  container: {borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet},
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,

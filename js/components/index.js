@@ -22,6 +22,7 @@ export {IconButton} from './IconButton';
 export {IconTile} from './IconTile';
 export {DetailRow, ListRow} from './ListRow';
 export {Logo} from './Logo';
+export {ModalHost} from './Modal';
 export {OptionSheet} from './OptionSheet';
 export {ProgressBar} from './ProgressBar';
 export {PullToRefresh} from './PullToRefresh';

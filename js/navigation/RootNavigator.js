@@ -1,8 +1,8 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {useMemo} from 'react';
-import {Portal} from 'react-native-paper';
 import {signedOutScreens} from '../auth/screens';
 import {SignInLinkHandler} from '../auth/SignInLinkHandler';
+import {ModalHost} from '../components';
 import {StoreErrorScreen, useSession} from '../sync';
 import {useTheme} from '../theme';
 import {createNavigationTheme} from '../theme/libraryThemes';
@@ -22,12 +22,12 @@ export function RootNavigator() {
   }
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
-      <Portal.Host>
+      <ModalHost>
         {status === 'signed_in' && <SignedInNavigator />}
         {status === 'signed_out' && <ScreenStack screens={signedOutScreens} />}
         {status === 'store_error' && <ScreenStack screens={STORE_ERROR_SCREENS} />}
         <SignInLinkHandler />
-      </Portal.Host>
+      </ModalHost>
     </NavigationContainer>
   );
 }
