@@ -31,6 +31,7 @@ module.exports = {
     {
       files: ['index.js', 'js/**/*.js', 'cpd-rules/**/*.js'],
       excludedFiles: ['*.test.js'],
+      globals: {TextEncoder: 'readonly'},
       rules: {
         'no-restricted-globals': [
           'error',
