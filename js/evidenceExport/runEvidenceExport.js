@@ -12,7 +12,7 @@ import {buildManifest, describeProblems, listEvidencedActivities} from './manife
 
 export const POLL_INTERVAL_MS = 700;
 export const RETRY_DELAY_MS = 2000;
-export const MAX_REQUEST_ATTEMPTS = 4;
+export const MAX_REQUEST_ATTEMPTS = 6;
 
 /** `kind` is 'offline', 'server' or 'phone', and selects what the screen says. */
 export class ExportError extends Error {

@@ -3,6 +3,7 @@ import {getYear} from 'cpd-rules';
 import pLimit from 'p-limit';
 import {addMilliseconds} from '../clock.js';
 import {withTemporaryDirectory} from '../files/temporaryDirectory.js';
+import {isTransientError} from '../http/isTransientError.js';
 import {discardFiles} from '../storage/fileDeletion.js';
 import {assembleExport} from './assembleExport.js';
 
@@ -102,8 +103,10 @@ async function runExport(dependencies, evidenceExport, shutdownSignal) {
       );
     });
   } catch (error) {
-    // After a shutdown the lease expires, and another process starts the export again.
-    if (!signal.aborted) {
+    // After an outage or a shutdown the lease expires, and the export starts again.
+    if (isTransientError(error)) {
+      dependencies.logger.warn({err: error, exportId: evidenceExport.id}, 'export interrupted by an outage');
+    } else if (!signal.aborted) {
       dependencies.logger.error({err: error, exportId: evidenceExport.id}, 'export failed');
       await dependencies.repositories.evidenceExports.updateLeasedExport(evidenceExport, {status: 'failed'});
     }
