@@ -22,7 +22,7 @@ export function ActivityRow({activity, onPress, children, ...props}) {
       <IconTile icon={TYPE_ICONS[activity.type]} tone={activity.category} />
       <View style={styles.filling}>
         <View style={styles.titleLine}>
-          <Text variant="rowTitle" numberOfLines={2} style={styles.filling}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
             {activity.title}
           </Text>
           <Text variant="figure">{formatHours(activity.hours)}</Text>
@@ -39,6 +39,8 @@ export function ActivityRow({activity, onPress, children, ...props}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md},
   filling: {flex: 1},
-  titleLine: {flexDirection: 'row', gap: spacing.sm},
+  // At a large text size the hours move below the title, which would otherwise break inside its words.
+  titleLine: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+  title: {flex: 1, minWidth: '66%'},
   badges: {marginTop: 6},
 });

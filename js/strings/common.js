@@ -14,6 +14,7 @@ export const commonStrings = {
   verified: 'Verified',
   addManually: 'Add manually',
   openSettings: 'Open Settings',
+  openSettingsFailed: 'Couldn’t open Settings. Open your phone’s Settings app and choose Cuspid.',
   clearSearch: 'Clear search',
   chooseDate: 'Choose a date',
   tooLong: limit => `Keep this to ${formatNumber(limit)} characters or fewer.`,

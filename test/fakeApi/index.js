@@ -2,10 +2,10 @@ import axios from 'axios';
 import {buildUser} from '../builders';
 import {createFakeDatabase} from './database';
 import {createDefaultRoutes} from './defaultRoutes';
-import {failWithNetworkError, rejectOnAbort, Reply, reply, replyError} from './replies';
+import {failWithNetworkError, rejectOnAbort, Reply, reply, replyError, waitForever} from './replies';
 
 export {createTokens} from './defaultRoutes';
-export {failWithNetworkError, reply, replyError};
+export {failWithNetworkError, reply, replyError, waitForever};
 
 const BASE_URL = 'https://api.cuspid.test';
 

@@ -13,6 +13,11 @@ export function failWithNetworkError() {
   throw new Error('Network Error');
 }
 
+/** A handler, or any other stand-in, that never answers. */
+export function waitForever() {
+  return new Promise(() => {});
+}
+
 export function rejectOnAbort(signal) {
   return new Promise((resolve, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted'))));
 }

@@ -28,6 +28,6 @@ export function PickerButton({label, text, placeholder, icon, error, isReadOnly 
 }
 
 const styles = StyleSheet.create({
-  text: {flex: 1, paddingLeft: 14, paddingVertical: spacing.sm},
-  icon: {marginRight: spacing.md},
+  text: {flexShrink: 1, paddingLeft: 14, paddingRight: spacing.xs, paddingVertical: spacing.sm},
+  icon: {marginLeft: 'auto', marginRight: spacing.md},
 });

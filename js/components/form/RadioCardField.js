@@ -8,7 +8,7 @@ import {useSelectionField} from './useSelectionField';
 
 /**
  * A field that selects one of `options` (`[{value, label, description?}]`), shown as cards: stacked with radio icons,
- * or side by side when `isHorizontal`. `onChange(value)` follows a selection.
+ * or side by side when `isHorizontal` and they fit. `onChange(value)` follows a selection.
  */
 export function RadioCardField({control, name, label, options, isHorizontal = false, onChange, ...fieldProps}) {
   const styles = useStyles();
@@ -29,7 +29,7 @@ export function RadioCardField({control, name, label, options, isHorizontal = fa
               }}
               style={[
                 styles.card,
-                isHorizontal && styles.filling,
+                isHorizontal && styles.horizontalCard,
                 error && styles.errorCard,
                 isSelected && styles.selectedCard,
               ]}>
@@ -39,7 +39,7 @@ export function RadioCardField({control, name, label, options, isHorizontal = fa
                   color={isSelected ? 'primary' : 'outline'}
                 />
               )}
-              <View style={styles.filling}>
+              <View style={styles.texts}>
                 <Text variant="rowTitle">{option.label}</Text>
                 {option.description ? (
                   <Text variant="caption" color="textSecondary">
@@ -57,8 +57,9 @@ export function RadioCardField({control, name, label, options, isHorizontal = fa
 
 const useStyles = createStylesHook(({colors}) => ({
   group: {gap: spacing.sm},
-  horizontalGroup: {flexDirection: 'row'},
-  filling: {flex: 1},
+  horizontalGroup: {flexDirection: 'row', flexWrap: 'wrap'},
+  horizontalCard: {flexGrow: 1, minWidth: '48%', maxWidth: '100%'},
+  texts: {flexShrink: 1},
   card: {
     minHeight: sizes.control,
     flexDirection: 'row',
