@@ -1,6 +1,5 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import {Button, EmptyState, Header, Screen} from '../components';
-import {useServices} from '../services/ServicesContext';
+import {Button, EmptyState, Header, Screen, useOpenSettings} from '../components';
 import {commonStrings} from '../strings/common';
 import {scanStrings} from '../strings/scan';
 import {ResultPanel} from './ResultPanel';
@@ -12,11 +11,11 @@ import {Viewfinder} from './Viewfinder';
 const CAMERA_NOTICE_ICONS = {asking: 'camera-outline', denied: 'camera-off-outline', unavailable: 'camera-off-outline'};
 
 function CameraNotice({cameraState, onAddManually}) {
-  const {permissions} = useServices();
+  const openSettings = useOpenSettings();
   return (
     <Screen background="surface" header={<Header isModal title={scanStrings.title} />}>
       <EmptyState icon={CAMERA_NOTICE_ICONS[cameraState]} {...scanStrings.camera[cameraState]} />
-      {cameraState === 'denied' && <Button label={commonStrings.openSettings} onPress={permissions.openSettings} />}
+      {cameraState === 'denied' && <Button label={commonStrings.openSettings} onPress={openSettings} />}
       <Button
         label={commonStrings.addManually}
         variant={cameraState === 'unavailable' ? 'filled' : 'tonal'}

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {changeAppState} from '../../test/appState';
 import {buildActivity} from '../../test/builders';
-import {replyError} from '../../test/fakeApi';
+import {failWithNetworkError, replyError, waitForever} from '../../test/fakeApi';
 import {createFakeLocation, createFakePermissions} from '../../test/fakes';
 import {flushPromises} from '../../test/renderApp';
 import {buildScanPreview, openScanScreen, PAYLOAD, QR_TEXT, SCANNED_ACTIVITY} from '../../test/scanScreen';
@@ -10,7 +10,7 @@ import {pressButton} from '../../test/userActions';
 jest.useFakeTimers();
 
 const POSITION = {lat: -33.82, lng: 151.19};
-const waitForever = () => new Promise(() => {});
+const rejectCall = () => Promise.reject(new Error('No current activity'));
 const answerAlreadyLogged = () => ({status: 'already_logged', activityId: SCANNED_ACTIVITY.id});
 
 describe('the camera', () => {
@@ -38,6 +38,18 @@ describe('the camera', () => {
     permissions.setStatus('camera', 'granted');
     await changeAppState('active');
     expect(services.scanner.getProps().isActive).toBe(true);
+  });
+
+  test.each(['check', 'request'])('offers Open Settings when permissions.%s rejects', async methodName => {
+    await openScanScreen({services: {permissions: {...createFakePermissions(), [methodName]: rejectCall}}});
+    expect(screen.getByRole('button', {name: 'Open Settings'})).toBeOnTheScreen();
+  });
+
+  test('says so when Settings cannot be opened', async () => {
+    const permissions = {...createFakePermissions({camera: 'blocked'}), openSettings: rejectCall};
+    await openScanScreen({services: {permissions}});
+    await pressButton('Open Settings');
+    expect(screen.getByText(/^Couldn’t open Settings/)).toBeOnTheScreen();
   });
 
   test('when missing, is explained without Open Settings', async () => {
@@ -155,8 +167,19 @@ describe('the outbox', () => {
   test('postpones the verification when it cannot be flushed', async () => {
     const {api, showCode} = await openWithPendingActivity();
     await showCode();
-    expect(screen.getByText('Connect to verify this code')).toBeOnTheScreen();
     expect(api.getRequests('POST /scans/preview')).toEqual([]);
+  });
+
+  test.each([
+    ['fails', () => replyError(503, 'service_unavailable'), 'Couldn’t verify this code'],
+    ['is unreachable', failWithNetworkError, 'Connect to verify this code'],
+    ['stalls', waitForever, 'Connect to verify this code'],
+  ])('that is unsent because the server %s names that cause', async (description, handler, expectedTitle) => {
+    const {api, showCode} = await openWithPendingActivity();
+    api.setRoute('POST /activities', handler);
+    await showCode();
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 });
 
@@ -176,6 +199,14 @@ describe('location', () => {
     await showCode();
     await pressButton('Save to my logbook');
     expect(api.getRequests('POST /scans')[0].body).toEqual(PAYLOAD);
+  });
+
+  test('is no longer offered once its request has rejected', async () => {
+    const permissions = {...createFakePermissions({camera: 'granted'}), request: rejectCall};
+    const {showCode} = await openScanScreen({services: {permissions}});
+    await showCode();
+    await pressButton('Add your location');
+    expect(screen.queryByText('Add your location?')).toBeNull();
   });
 
   test('does not delay the save while there is no fix', async () => {

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {replyError} from '../../test/fakeApi';
+import {replyError, waitForever} from '../../test/fakeApi';
 import {createFakeLocation, createFakePermissions} from '../../test/fakes';
 import {openScanScreen, PAYLOAD} from '../../test/scanScreen';
 import {pressButton} from '../../test/userActions';
@@ -23,7 +23,7 @@ test('a code scanned offline is offered for verification only once the phone is 
 });
 
 test('a code is kept when the app is closed while its request hangs', async () => {
-  await keepCodeAndRestart({isOnline: true, routes: {'POST /scans/preview': () => new Promise(() => {})}});
+  await keepCodeAndRestart({isOnline: true, routes: {'POST /scans/preview': waitForever}});
   expect(screen.getByText(CARD_TITLE)).toBeOnTheScreen();
 });
 

@@ -4,6 +4,14 @@ import {useServices} from '../services/ServicesContext';
 
 const STATES_BY_STATUS = {granted: 'granted', denied: 'denied', blocked: 'denied', unavailable: 'unavailable'};
 
+/** A failed call counts as a refusal, whose screen leads to Settings and checks again on return. */
+function resolveState(statusPromise) {
+  return statusPromise.then(
+    status => STATES_BY_STATUS[status],
+    () => 'denied',
+  );
+}
+
 /**
  * Asks for the camera once `isNeeded`, and checks again on each return to the foreground, such as from Settings.
  * @returns {'checking' | 'asking' | 'granted' | 'denied' | 'unavailable'}
@@ -13,23 +21,23 @@ export function useCameraPermission(isNeeded) {
   const [state, setState] = useState('checking');
 
   useEffect(() => {
-    async function askForCamera() {
-      let status = await permissions.check('camera');
-      if (status === 'denied') {
-        setState('asking');
-        status = await permissions.request('camera');
+    async function requestCamera() {
+      const status = await permissions.check('camera');
+      if (status !== 'denied') {
+        return status;
       }
-      setState(STATES_BY_STATUS[status]);
+      setState('asking');
+      return permissions.request('camera');
     }
     if (isNeeded) {
-      askForCamera();
+      resolveState(requestCamera()).then(setState);
     }
   }, [isNeeded, permissions]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', async appState => {
+    const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active' && state === 'denied') {
-        setState(STATES_BY_STATUS[await permissions.check('camera')]);
+        resolveState(permissions.check('camera')).then(setState);
       }
     });
     return () => subscription.remove();

@@ -30,7 +30,10 @@ export function useScanFlow() {
   async function flushOutbox() {
     const hasPendingChanges = () => logbook.getSyncStatus().pendingChangeCount > 0;
     if (hasPendingChanges() && !(await logbook.sync({timeoutMs: FLUSH_TIMEOUT_MS})) && hasPendingChanges()) {
-      throw new ApiError({code: 'network_error', message: 'The outbox could not be flushed before the scan'});
+      // A pass that is still running has stalled. One that ended while online was answered with an error.
+      const {isOnline, isSyncing} = logbook.getSyncStatus();
+      const code = isOnline && !isSyncing ? 'service_unavailable' : 'network_error';
+      throw new ApiError({code, message: 'The outbox could not be flushed before the scan'});
     }
   }
 

@@ -11,7 +11,7 @@ export function useScanLocation(isEnabled) {
   const [position, setPosition] = useState(null);
 
   useEffect(() => {
-    permissions.check('location').then(setStatus);
+    permissions.check('location').then(setStatus, () => setStatus('unavailable'));
   }, [permissions]);
 
   useEffect(() => {
@@ -20,10 +20,15 @@ export function useScanLocation(isEnabled) {
     }
   }, [isEnabled, status, location]);
 
+  async function requestAccess() {
+    const answer = await permissions.request('location').catch(() => 'unavailable');
+    // After a refusal the offer is not repeated on this screen, even where the system would prompt again.
+    setStatus(answer === 'granted' ? 'granted' : 'blocked');
+  }
+
   return {
     position: isEnabled ? position : null,
     canAsk: isEnabled && status === 'denied',
-    // After a refusal the offer is not repeated on this screen, even where the system would prompt again.
-    requestAccess: async () => setStatus((await permissions.request('location')) === 'granted' ? 'granted' : 'blocked'),
+    requestAccess,
   };
 }
