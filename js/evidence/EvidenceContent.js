@@ -8,6 +8,7 @@ import {getLogbookErrorMessage} from '../strings/syncProblems';
 import {LogbookError, useLogbook} from '../sync';
 import {radii, spacing} from '../theme';
 import {HEIC_MIME_TYPE, PDF_MIME_TYPE} from './fileTypes';
+import {hasPermanentError} from './uploadErrors';
 import {useDisplayFile} from './useDisplayFile';
 import {ZoomableImage} from './ZoomableImage';
 
@@ -50,6 +51,12 @@ export function EvidenceContent({evidence}) {
     getEvidencePath(evidence.id).catch(() => {});
   }, [evidence.id, getEvidencePath]);
 
+  if (hasPermanentError(evidence)) {
+    const message = evidenceStrings.fileProblem(evidence.errorCode, evidence);
+    return (
+      <ViewerMessage icon="file-alert-outline" tone="error" title={viewerStrings.refusedTitle} message={message} />
+    );
+  }
   if (error && !isFetching) {
     return <DownloadError error={error} onRetry={refetch} />;
   }

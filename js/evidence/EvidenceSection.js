@@ -1,16 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {LIMITS} from 'cpd-rules';
-import {Children, useRef, useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Banner, DividedList, IconTile, ListRow, SectionHeader, Sheet, Text, useFieldScroller} from '../components';
 import {evidenceStrings} from '../strings/evidence';
 import {spacing} from '../theme';
 import {AddEvidenceTile, EvidenceTile, PickedFileTile} from './EvidenceTiles';
 import {FailedUploadBanner} from './FailedUploadBanner';
+import {TileGrid} from './TileGrid';
 
 const SOURCE_ICONS = {camera: 'camera-outline', photos: 'image-multiple-outline', files: 'folder-outline'};
-/** The width, with its share of the margins, that fits a tile's badge at the default text size. */
-const MIN_COLUMN_WIDTH = 124;
 
 function SourceSheet({isVisible, onSelect, onDismiss}) {
   return (
@@ -41,19 +40,6 @@ function PickerProblemBanner(props) {
   return (
     <View ref={viewRef} collapsable={false} onLayout={() => scroller.scrollToField(viewRef.current)}>
       <Banner {...props} />
-    </View>
-  );
-}
-
-function TileGrid({children}) {
-  const {width, fontScale} = useWindowDimensions();
-  const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
-  return (
-    <View style={styles.grid}>
-      {Children.map(
-        children,
-        tile => tile && <View style={[styles.cell, {width: `${100 / columnCount}%`}]}>{tile}</View>,
-      )}
     </View>
   );
 }
@@ -108,6 +94,4 @@ export function EvidenceSection({activity, pickedFiles = [], picker, onRemovePic
 
 const styles = StyleSheet.create({
   section: {gap: spacing.md},
-  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs},
-  cell: {padding: spacing.xs},
 });

@@ -11,6 +11,10 @@ const UPLOAD_BADGES = {
   failed: {icon: 'cloud-alert-outline', tone: 'error'},
 };
 
+export function UploadBadge({uploadState}) {
+  return <Badge label={evidenceStrings.uploadStates[uploadState]} {...UPLOAD_BADGES[uploadState]} />;
+}
+
 function TileContent({file, children}) {
   const styles = useStyles();
   return (
@@ -48,7 +52,7 @@ export function EvidenceTile({evidence, onPress}) {
       <TileContent file={evidence}>
         {fraction === null ? (
           <BadgeRow>
-            <Badge label={stateLabel} {...UPLOAD_BADGES[uploadState]} />
+            <UploadBadge uploadState={uploadState} />
           </BadgeRow>
         ) : (
           <UploadProgress fileName={fileName} fraction={fraction} />

@@ -101,6 +101,13 @@ describe('a file that is not on this phone', () => {
   });
 });
 
+test('a PDF that the server refused shows the cause instead of its pages', async () => {
+  await renderViewer([buildEvidence({uploadState: 'failed', errorCode: 'pdf_password_protected'})]);
+
+  expect(screen.getByText(/needs a password to open/)).toBeOnTheScreen();
+  expect(screen.queryByTestId('pdf-view')).toBeNull();
+});
+
 test('Share hands over the original under a safe version of its name', async () => {
   const {services} = await renderViewer([PDF]);
 

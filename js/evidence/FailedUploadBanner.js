@@ -3,18 +3,8 @@ import {Banner} from '../components';
 import {commonStrings} from '../strings/common';
 import {evidenceStrings} from '../strings/evidence';
 import {useLogbook} from '../sync';
+import {hasPermanentError} from './uploadErrors';
 import {useEvidenceRemoval} from './useEvidenceRemoval';
-
-/** Faults of the file itself, which sending it again cannot fix. */
-const PERMANENT_ERROR_CODES = [
-  'file_missing',
-  'file_too_large',
-  'image_damaged',
-  'image_too_large',
-  'pdf_damaged',
-  'pdf_password_protected',
-  'unsupported_file_type',
-];
 
 export function FailedUploadBanner({evidence}) {
   const {retryEvidence} = useLogbook();
@@ -27,7 +17,7 @@ export function FailedUploadBanner({evidence}) {
       tone="error"
       icon="cloud-alert-outline"
       message={evidenceStrings.fileProblem(evidence.errorCode, evidence)}
-      actions={PERMANENT_ERROR_CODES.includes(evidence.errorCode) ? [removeAction] : [retryAction, removeAction]}
+      actions={hasPermanentError(evidence) ? [removeAction] : [retryAction, removeAction]}
     />
   );
 }

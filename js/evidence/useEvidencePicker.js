@@ -1,5 +1,6 @@
 import {LIMITS} from 'cpd-rules';
 import {useRef, useState} from 'react';
+import {useOpenSettings} from '../components';
 import {useServices} from '../services/ServicesContext';
 import {commonStrings} from '../strings/common';
 import {evidenceStrings} from '../strings/evidence';
@@ -14,13 +15,14 @@ import {removeCachedCopies} from './usePickedFiles';
  */
 export function useEvidencePicker({activity, pickedFiles = [], onPick}) {
   const {files, permissions, pickers} = useServices();
+  const openSettings = useOpenSettings();
   const isPickingRef = useRef(false);
   const [isPicking, setIsPicking] = useState(false);
   const [problem, setProblem] = useState(null);
   const fileCount = (activity?.evidence.length ?? 0) + pickedFiles.length;
 
   function showCameraProblem(status) {
-    const settingsAction = {label: commonStrings.openSettings, onPress: () => permissions.openSettings()};
+    const settingsAction = {label: commonStrings.openSettings, onPress: openSettings};
     setProblem({
       tone: 'warning',
       icon: 'camera-off-outline',

@@ -70,6 +70,7 @@ export const evidenceStrings = {
     offlineTitle: 'Connect to open this file',
     offlineMessage: 'It isn’t on this phone yet. Once you’ve opened it, it works offline too.',
     failedTitle: 'This file didn’t open',
+    refusedTitle: 'This file can’t be used',
     unreadableTitle: 'This file can’t be shown',
     unreadableMessage: 'It may be damaged. You can share it to open it in another app.',
     awaitingPreviewMessage: 'This phone can’t show HEIC photos by itself. It will appear here once it has uploaded.',
