@@ -2,6 +2,7 @@ import {act, screen, within} from '@testing-library/react-native';
 import {getCycleForDate} from 'cpd-rules';
 import {PREVIOUS_CYCLE, renderActivityList, TODAY} from '../../test/activityScreens';
 import {buildActivity, buildEvidence} from '../../test/builders';
+import {waitForever} from '../../test/fakeApi';
 import {renderApp} from '../../test/renderApp';
 import {enterText, pressButton} from '../../test/userActions';
 import {formatCycleYears} from '../strings/format';
@@ -181,7 +182,7 @@ describe('without rows', () => {
   });
 
   test('the first pull shows a skeleton, not an empty logbook', async () => {
-    await renderActivityList({hasPulled: false, routes: {'GET /sync': () => new Promise(() => {})}});
+    await renderActivityList({hasPulled: false, routes: {'GET /sync': waitForever}});
 
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
     expect(screen.queryByText('No activities yet')).toBeNull();

@@ -1,6 +1,6 @@
 import {getCycleForDate, getLocalDate} from 'cpd-rules';
 import {StyleSheet, View} from 'react-native';
-import {BadgeRow, Card, DetailRow, Header, IconButton, ListCard, Screen, Text} from '../components';
+import {BadgeRow, DetailRow, Header, IconButton, ListCard, Screen, Text, TextCard} from '../components';
 import {EvidenceSection} from '../evidence/EvidenceSection';
 import {useEvidencePicker} from '../evidence/useEvidencePicker';
 import {activityStrings} from '../strings/activities';
@@ -37,7 +37,7 @@ function ActivityHeading({activity}) {
 
 function ActivityFacts({activity}) {
   const {profession} = useUser();
-  const {hours, startDate, endDate, type, source, verified} = activity;
+  const {hours, startDate, endDate, type, source, verified, scanLat, scanLng} = activity;
   const sourceLabel = source === 'qr' && !verified ? detailStrings.editedSource : detailStrings.sourceLabels[source];
   return (
     <ListCard>
@@ -49,21 +49,11 @@ function ActivityFacts({activity}) {
       <DetailRow label={detailStrings.cycle} value={formatCycleYears(getCycleForDate(endDate, profession))} />
       <DetailRow label={activityFormStrings.type} value={ACTIVITY_TYPE_LABELS[type]} />
       <DetailRow label={detailStrings.source} value={sourceLabel} />
+      {typeof scanLat === 'number' && (
+        <DetailRow label={detailStrings.location} value={detailStrings.formatPosition(scanLat, scanLng)} />
+      )}
     </ListCard>
   );
-}
-
-function TextCard({title, text}) {
-  return text ? (
-    <Card style={styles.textCard}>
-      <Text role="heading" variant="rowTitle">
-        {title}
-      </Text>
-      <Text variant="secondary" color="textSecondary" selectable>
-        {text}
-      </Text>
-    </Card>
-  ) : null;
 }
 
 export function ActivityDetailScreen({route, navigation}) {
@@ -105,5 +95,4 @@ export function ActivityDetailScreen({route, navigation}) {
 const styles = StyleSheet.create({
   heading: {gap: 2, paddingHorizontal: spacing.xs},
   badges: {marginBottom: 6},
-  textCard: {gap: spacing.xs},
 });

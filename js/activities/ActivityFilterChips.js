@@ -1,12 +1,10 @@
 import {CATEGORIES, listCycles} from 'cpd-rules';
-import {StyleSheet, View} from 'react-native';
-import {DropdownChip} from '../components';
+import {ChipScroller, DropdownChip} from '../components';
 import {useToday} from '../services/useToday';
 import {activityStrings} from '../strings/activities';
 import {formatCycleYears} from '../strings/format';
 import {CATEGORY_LABELS} from '../strings/labels';
 import {useUser} from '../sync';
-import {spacing} from '../theme';
 import {ALL_CYCLES} from './useActivityFilters';
 
 const {filters: filterStrings} = activityStrings;
@@ -26,7 +24,7 @@ export function ActivityFilterChips({filters: {cycle, category, evidence}, onCha
     description: index === 0 ? filterStrings.currentCycle : undefined,
   }));
   return (
-    <View style={styles.chips}>
+    <ChipScroller>
       <DropdownChip
         title={filterStrings.cycle}
         label={cycle ? formatCycleYears(cycle) : filterStrings.allCycles}
@@ -51,10 +49,6 @@ export function ActivityFilterChips({filters: {cycle, category, evidence}, onCha
         value={evidence}
         onSelect={value => onChange({evidence: value})}
       />
-    </View>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginBottom: -6},
-});

@@ -54,16 +54,18 @@ export function ActivityForm({activity, isDeleted = false, initialValues, previo
   const fixedFields = {id: activity?.id, courseId: source.courseId};
   const {submit, isSaving, error} = useActivitySubmit({form, fixedFields, verifiedActivity, pickedFiles});
 
-  function showSavedMessage({endDate}) {
+  function showSavedMessage({id, endDate}) {
+    const {saved, savedToEarlierCycle, view} = activityFormStrings;
     const cycle = findEarlierCycle(endDate);
-    if (!cycle) {
-      showSnackbar(activityFormStrings.saved);
-      return;
+    if (cycle) {
+      const onPress = () => navigation.popTo('Tabs', {screen: 'Activities', params: {cycleStartDate: cycle.startDate}});
+      showSnackbar(savedToEarlierCycle(cycle), {label: view, onPress});
+    } else if (activity) {
+      showSnackbar(saved);
+    } else {
+      // The list behind the form may have a search or filter that hides the new activity.
+      showSnackbar(saved, {label: view, onPress: () => navigation.navigate('ActivityDetail', {activityId: id})});
     }
-    showSnackbar(activityFormStrings.savedToEarlierCycle(cycle), {
-      label: activityFormStrings.viewCycle,
-      onPress: () => navigation.popTo('Tabs', {screen: 'Activities', params: {cycleStartDate: cycle.startDate}}),
-    });
   }
 
   function closeForm(savedActivity) {

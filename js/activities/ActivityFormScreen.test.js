@@ -1,7 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {addDays, LIMITS} from 'cpd-rules';
-import {attachFiles, PREVIOUS_CYCLE, TODAY} from '../../test/activityScreens';
+import {attachFiles, PREVIOUS_CYCLE, renderActivityList, TODAY} from '../../test/activityScreens';
 import {buildActivity} from '../../test/builders';
+import {waitForever} from '../../test/fakeApi';
 import {flushPromises, renderApp} from '../../test/renderApp';
 import {enterText, pressButton, pickDate} from '../../test/userActions';
 import {commonStrings} from '../strings/common';
@@ -40,10 +41,27 @@ test('saving a 2-hour clinical webinar stores it for today and updates the dashb
   expect(screen.getByText('Activity saved')).toBeOnTheScreen();
 });
 
-test('no category is preselected, and the hint says what counts as clinical', async () => {
+test('View opens a new activity that the list’s search hides', async () => {
+  await renderActivityList({activities: [buildActivity()]});
+  await enterText('Search title or provider', 'infection');
+  await pressButton('Add activity');
+  await fillRequiredFields();
+  await pressButton('Save');
+
+  await pressButton('View');
+
+  expect(screen.getByRole('heading', {name: 'CPR refresher'})).toBeOnTheScreen();
+});
+
+test('no category is preselected', async () => {
   await renderForm();
 
   expect(screen.queryByRole('radio', {name: /linical/, checked: true})).toBeNull();
+});
+
+test('the category’s hint says what counts as clinical', async () => {
+  await renderForm();
+
   expect(screen.getByText(/^Infection control, CPR and patient record keeping/)).toBeOnTheScreen();
 });
 
@@ -201,7 +219,7 @@ test('a picked file that is removed again is not attached', async () => {
 
 test('Save is unavailable while a picked file is still being copied', async () => {
   const {services} = await renderFilledForm();
-  services.pickers.pickDocuments = () => new Promise(() => {});
+  services.pickers.pickDocuments = waitForever;
 
   await attachFiles(services, []);
 

@@ -1,17 +1,13 @@
 import {EARLIEST_ACTIVITY_DATE} from 'cpd-rules';
 import {useFormState, useWatch} from 'react-hook-form';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {DateField, FieldError, Text} from '../components';
 import {activityFormStrings} from '../strings/activityForm';
 import {spacing} from '../theme';
 import {useEarlierCycleLookup} from './useEarlierCycleLookup';
 
-/** The width that "30 Nov 2028" and the icon need at the default text size. */
-const MIN_FIELD_WIDTH = 150;
-
 /** The start and end dates: side by side where they fit, with one error or hint below them. */
 export function DateFields({form: {control, getValues, setValue, trigger}, latestDate, isReadOnly}) {
-  const {fontScale} = useWindowDimensions();
   const {errors} = useFormState({control, name: ['startDate', 'endDate']});
   const findEarlierCycle = useEarlierCycleLookup();
   const earlierCycle = findEarlierCycle(useWatch({control, name: 'endDate'}));
@@ -33,7 +29,7 @@ export function DateFields({form: {control, getValues, setValue, trigger}, lates
     isErrorHidden: true,
     minimumDate: EARLIEST_ACTIVITY_DATE,
     maximumDate: latestDate,
-    style: [styles.field, {flexBasis: MIN_FIELD_WIDTH * fontScale}],
+    style: styles.field,
   };
   return (
     <View style={styles.group}>
@@ -64,5 +60,5 @@ export function DateFields({form: {control, getValues, setValue, trigger}, lates
 const styles = StyleSheet.create({
   group: {gap: 6},
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.lg},
-  field: {flexGrow: 1, flexShrink: 1},
+  field: {flexGrow: 1, minWidth: '48%', maxWidth: '100%'},
 });

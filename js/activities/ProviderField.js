@@ -1,11 +1,13 @@
 import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
-import {ScrollView, StyleSheet} from 'react-native';
-import {Chip, TextField} from '../components';
+import {StyleSheet} from 'react-native';
+import {Chip, ChipScroller, TextField} from '../components';
 import {activityFormStrings} from '../strings/activityForm';
 import {useActivities} from '../sync';
 import {spacing} from '../theme';
 import {listProviders, suggestProviders} from './providerSuggestions';
+
+const SCREEN_MARGIN = 20;
 
 /** The provider's name, with matching providers of earlier activities as suggestions. */
 export function ProviderField({form: {control, setValue}, ...inputProps}) {
@@ -25,12 +27,7 @@ export function ProviderField({form: {control, setValue}, ...inputProps}) {
       enterKeyHint="done"
       {...inputProps}>
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.scroller}
-          contentContainerStyle={styles.suggestions}>
+        <ChipScroller screenMargin={SCREEN_MARGIN} style={styles.suggestions}>
           {suggestions.map(name => (
             <Chip
               key={name}
@@ -40,15 +37,12 @@ export function ProviderField({form: {control, setValue}, ...inputProps}) {
               onPress={() => setValue('providerName', name, {shouldDirty: true, shouldValidate: true})}
             />
           ))}
-        </ScrollView>
+        </ChipScroller>
       )}
     </TextField>
   );
 }
 
-const SCREEN_MARGIN = 20;
-
 const styles = StyleSheet.create({
-  scroller: {marginHorizontal: -SCREEN_MARGIN, marginTop: -spacing.xs, marginBottom: -6},
-  suggestions: {gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN},
+  suggestions: {marginTop: -spacing.xs},
 });

@@ -1,5 +1,9 @@
 import {formatActivityCount, formatCount, formatCycleYears, formatDate, formatHours} from './format';
 
+function formatDegrees(degrees, positiveSuffix, negativeSuffix) {
+  return `${Math.abs(degrees).toFixed(2)}°${degrees < 0 ? negativeSuffix : positiveSuffix}`;
+}
+
 export const activityStrings = {
   add: 'Add activity',
   scan: 'Scan a code',
@@ -59,6 +63,8 @@ export const activityStrings = {
     source: 'Source',
     sourceLabels: {qr: 'QR code at the event', manual: 'Entered manually'},
     editedSource: 'QR code, then edited',
+    location: 'Scanned at',
+    formatPosition: (lat, lng) => `${formatDegrees(lat, 'N', 'S')}, ${formatDegrees(lng, 'E', 'W')}`,
     loggedOn: date => `Logged ${formatDate(date)}`,
     missingTitle: 'This activity is gone',
     missingMessage: 'It’s no longer in your logbook. It may have been deleted on another phone.',

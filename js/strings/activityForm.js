@@ -50,5 +50,5 @@ export const activityFormStrings = {
   savedTitle: title => `Saved “${title}”`,
   keptForNext: 'The date and provider are kept for your next one.',
   savedToEarlierCycle: cycle => `Saved to your ${formatCycleYears(cycle)} cycle. Choose it in Activities to find this.`,
-  viewCycle: 'View',
+  view: 'View',
 };
