@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildBooking, buildCourse} from '../../test/courseBuilders';
 import {openCoursesTab, pressCoursesTab} from '../../test/courseScreens';
-import {replyError} from '../../test/fakeApi';
+import {replyError, waitForever} from '../../test/fakeApi';
 import {pressButton} from '../../test/userActions';
 
 // The course list updates itself on timers, which then run only when a test advances them.
@@ -82,7 +82,7 @@ test('the empty state leads to the courses', async () => {
 });
 
 test('a skeleton shows while the bookings load', async () => {
-  await openBookings({routes: {'GET /bookings': () => new Promise(() => {})}});
+  await openBookings({routes: {'GET /bookings': waitForever}});
   expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
-import {countSeatsLeft} from 'cpd-rules';
+import {countSeatsLeft, getYear} from 'cpd-rules';
 import {StyleSheet, View} from 'react-native';
 import {Badge, BadgeRow, Card, Icon, Skeleton, Text, Touchable} from '../components';
+import {useToday} from '../services/useToday';
 import {bookingStrings} from '../strings/bookings';
 import {commonStrings} from '../strings/common';
 import {courseStrings} from '../strings/courses';
@@ -63,10 +64,10 @@ function Fact({icon, text}) {
 
 /** A course in a list. `bookingState` is that of the user's booking, if any; `children` follow the pressable part. */
 export function CourseCard({course, bookingState, onPress, children}) {
+  const today = useToday();
   const schedule = getDisplaySchedule(course);
   // The tile shows neither a year nor an end date.
-  const needsFullDates =
-    schedule.startDate !== schedule.endDate || !schedule.startDate.startsWith(new Date().getFullYear());
+  const needsFullDates = schedule.startDate !== schedule.endDate || getYear(schedule.startDate) !== getYear(today);
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => onPress()} style={styles.content}>

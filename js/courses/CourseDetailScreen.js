@@ -1,10 +1,9 @@
 import {countSeatsLeft, hasCourseStarted} from 'cpd-rules';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   BadgeRow,
   Banner,
   Button,
-  Card,
   EmptyState,
   Header,
   ListCard,
@@ -13,27 +12,26 @@ import {
   Screen,
   SkeletonList,
   Text,
+  TextCard,
 } from '../components';
 import {useToday} from '../services/useToday';
 import {commonStrings} from '../strings/common';
 import {courseStrings} from '../strings/courses';
 import {useActivities, useSyncStatus, useUser} from '../sync';
-import {createStylesHook, radii, sizes, spacing} from '../theme';
-import {BookingButton} from './BookingButton';
+import {spacing} from '../theme';
 import {findCourseActivity, getBookingState} from './bookingState';
 import {BookingBadge, HoursBadge} from './CourseCard';
+import {CourseFooter} from './CourseFooter';
 import {getDisplaySchedule} from './courseSchedule';
 import {describeHoursProjection} from './hoursProjection';
 import {LoadFailure} from './LoadFailure';
-import {useBookCourse} from './useBookingActions';
 import {useBookings} from './useBookings';
 import {useCourseClock} from './useCourseClock';
 import {useCourse} from './useCourses';
 
 function CourseHero({course, bookingState}) {
-  const styles = useStyles();
   return (
-    <View style={styles.stack}>
+    <View style={styles.hero}>
       <BadgeRow>
         <HoursBadge course={course} />
         {bookingState && <BookingBadge bookingState={bookingState} />}
@@ -93,42 +91,6 @@ function HoursProjection({course}) {
   return <Banner icon="trending-up" message={describeHoursProjection({course, activities, user, today})} />;
 }
 
-function BookButton({course, hasStarted}) {
-  const styles = useStyles();
-  const {bookCourse, isBooking} = useBookCourse(course);
-  if (hasStarted || countSeatsLeft(course) === 0) {
-    return (
-      <View accessible aria-live="polite" style={styles.closedLabel}>
-        <Text variant="rowTitle" isCentered>
-          {hasStarted ? courseStrings.bookingsClosed : courseStrings.fullyBooked}
-        </Text>
-      </View>
-    );
-  }
-  return <Button label={courseStrings.book} isBusy={isBooking} onPress={bookCourse} />;
-}
-
-function CourseFooter({course, children}) {
-  const styles = useStyles();
-  return (
-    <View style={styles.footer}>
-      <View style={styles.price}>
-        {course.priceText ? (
-          <Text variant={course.priceText.length > 12 ? 'figure' : 'section'} numberOfLines={3}>
-            {course.priceText}
-          </Text>
-        ) : null}
-        {/\d/.test(course.priceText) && (
-          <Text variant="caption" color="textSecondary">
-            {courseStrings.paidToProvider}
-          </Text>
-        )}
-      </View>
-      <View style={styles.action}>{children}</View>
-    </View>
-  );
-}
-
 function MissingCourse({isNotFound, failure, onRetry, onBack}) {
   if (isNotFound) {
     return (
@@ -146,7 +108,6 @@ function MissingCourse({isNotFound, failure, onRetry, onBack}) {
 
 export function CourseDetailScreen({navigation, route}) {
   const {courseId} = route.params;
-  const styles = useStyles();
   const activities = useActivities();
   const {course: offeredCourse, isNotFound, failure, refetch} = useCourse(courseId);
   const booking = useBookings().bookings.find(candidate => candidate.courseId === courseId);
@@ -169,30 +130,13 @@ export function CourseDetailScreen({navigation, route}) {
       header={<Header color="heroText" />}
       hero={<CourseHero course={course} bookingState={bookingState} />}
       refreshControl={<PullToRefresh isOnHero onRefresh={refetch} />}
-      footer={
-        <CourseFooter course={course}>
-          {booking ? (
-            <BookingButton booking={booking} bookingState={bookingState} />
-          ) : (
-            <BookButton course={course} hasStarted={hasStarted} />
-          )}
-        </CourseFooter>
-      }>
+      footer={<CourseFooter course={course} booking={booking} bookingState={bookingState} hasStarted={hasStarted} />}>
       {bookingState === 'withdrawn' && <Banner tone="warning" message={courseStrings.withdrawn.message} />}
       {failure && !isNotFound && !hasStarted && (
         <Banner tone="warning" icon="cloud-off-outline" message={courseStrings.seatsOutOfDate} />
       )}
       <CourseFacts course={course} hasStarted={hasStarted} />
-      {course.description ? (
-        <Card style={styles.stack}>
-          <Text role="heading" variant="rowTitle">
-            {courseStrings.about}
-          </Text>
-          <Text variant="secondary" color="textSecondary">
-            {course.description}
-          </Text>
-        </Card>
-      ) : null}
+      <TextCard title={courseStrings.about} text={course.description} />
       {!hasStarted && bookingState !== 'withdrawn' && <HoursProjection course={course} />}
       <ListCard>
         <ListRow
@@ -208,17 +152,7 @@ export function CourseDetailScreen({navigation, route}) {
   );
 }
 
-const useStyles = createStylesHook(({tones}) => ({
-  stack: {gap: 6},
+const styles = StyleSheet.create({
+  hero: {gap: 6},
   note: {paddingHorizontal: spacing.xs},
-  footer: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md, rowGap: spacing.sm},
-  price: {flexGrow: 1, flexBasis: 120},
-  action: {flexGrow: 1, minWidth: '50%', maxWidth: '100%'},
-  closedLabel: {
-    minHeight: sizes.control,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.field,
-    backgroundColor: tones.neutral.container,
-  },
-}));
+});

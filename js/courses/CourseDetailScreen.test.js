@@ -2,13 +2,15 @@ import {act, screen} from '@testing-library/react-native';
 import {buildActivity} from '../../test/builders';
 import {buildBooking, buildCourse} from '../../test/courseBuilders';
 import {openCoursesTab} from '../../test/courseScreens';
-import {failWithNetworkError, replyError} from '../../test/fakeApi';
-import {flushPromises} from '../../test/renderApp';
+import {failWithNetworkError, replyError, waitForever} from '../../test/fakeApi';
+import {createFakeNotifications} from '../../test/fakes';
+import {flushPromises, renderApp} from '../../test/renderApp';
 import {pressButton} from '../../test/userActions';
 
 // The course list updates itself on timers, which then run only when a test advances them.
 jest.useFakeTimers({now: new Date('2027-01-11T10:00:00+11:00')});
 
+const DETAIL_ROUTE = 'GET /courses/:id';
 const BOOK_ROUTE = 'POST /courses/:id/bookings';
 
 /** `course` and `bookings` in the result are what the server holds. */
@@ -74,7 +76,7 @@ test('notifications are asked for after a booking, not before', async () => {
 });
 
 test('a second press of Book sends no second request', async () => {
-  const {api} = await openCourse({routes: {[BOOK_ROUTE]: () => new Promise(() => {})}});
+  const {api} = await openCourse({routes: {[BOOK_ROUTE]: waitForever}});
   await pressButton('Book');
   await pressButton('Book');
   expect(api.getRequests(BOOK_ROUTE)).toHaveLength(1);
@@ -125,6 +127,49 @@ test('Book offline says that there is no network', async () => {
 });
 
 test('a course that was withdrawn after the list loaded cannot be booked', async () => {
-  await openCourse({routes: {'GET /courses/:id': () => replyError(404, 'not_found')}});
+  await openCourse({routes: {[DETAIL_ROUTE]: () => replyError(404, 'not_found')}});
   expectNoBookButton('No longer offered');
+});
+
+test('a withdrawn course is not offered again while a later request is in flight', async () => {
+  const {api} = await openCourse({routes: {[DETAIL_ROUTE]: () => replyError(404, 'not_found')}});
+  api.setRoute(DETAIL_ROUTE, waitForever);
+  await advanceToNextPoll();
+  expectNoBookButton('No longer offered');
+});
+
+test('the list shows the current seats on return from the course', async () => {
+  const {course} = await openCourse({course: {capacity: 1}});
+  course.bookedCount = 1;
+  await advanceToNextPoll();
+  await pressButton('Back');
+  expect(screen.getByRole('button', {name: /Surgical extractions/})).toHaveTextContent(/Fully booked/);
+});
+
+test('a listed course that cannot be refreshed warns that its seats may have changed', async () => {
+  await openCourse({routes: {[DETAIL_ROUTE]: () => replyError(503, 'service_unavailable')}});
+  expect(screen.getByText(/the seats may have changed/)).toBeOnTheScreen();
+});
+
+describe('a course that is not on this phone, opened from its reminder', () => {
+  const course = buildCourse();
+
+  function openFromReminder(handler) {
+    const notifications = createFakeNotifications({initialData: {kind: 'course_start', courseId: course.id}});
+    return renderApp({services: {notifications}, routes: {[DETAIL_ROUTE]: handler}});
+  }
+
+  test('shows a skeleton while it loads', async () => {
+    await openFromReminder(waitForever);
+    expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
+  });
+
+  test('opens on Retry after a failed load', async () => {
+    const {api} = await openFromReminder(() => replyError(503, 'service_unavailable'));
+    expect(screen.getByText('Couldn’t load this course')).toBeOnTheScreen();
+
+    api.setRoute(DETAIL_ROUTE, () => course);
+    await pressButton('Retry');
+    expect(screen.getByRole('heading', {name: course.title})).toBeOnTheScreen();
+  });
 });

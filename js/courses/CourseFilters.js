@@ -1,9 +1,8 @@
 import {CATEGORIES} from 'cpd-rules';
-import {ScrollView, StyleSheet} from 'react-native';
-import {Chip} from '../components';
+import {StyleSheet} from 'react-native';
+import {Chip, ChipScroller} from '../components';
 import {courseStrings} from '../strings/courses';
 import {CATEGORY_LABELS} from '../strings/labels';
-import {spacing} from '../theme';
 
 const OPTIONS = [
   ...CATEGORIES.map(value => ({field: 'category', value, label: CATEGORY_LABELS[value]})),
@@ -13,12 +12,7 @@ const OPTIONS = [
 /** `filters` has at most one `category` and one `mode`. Pressing a selected chip clears it. */
 export function CourseFilters({filters, onChange}) {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}>
+    <ChipScroller style={styles.scroller}>
       <Chip
         role="checkbox"
         label={courseStrings.all}
@@ -34,11 +28,10 @@ export function CourseFilters({filters, onChange}) {
           onPress={() => onChange({...filters, [field]: filters[field] === value ? undefined : value})}
         />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: {flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -6},
-  chips: {gap: spacing.sm, paddingHorizontal: spacing.lg},
+  scroller: {marginTop: -6},
 });

@@ -1,6 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useScrollToTop} from '@react-navigation/native';
 import {COURSE_SEARCH_LENGTH} from 'cpd-rules';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {Button, Chip, EmptyState, PullToRefresh, Screen, SearchBar, TabHeader} from '../components';
 import {commonStrings} from '../strings/common';
@@ -54,6 +54,8 @@ export function CoursesScreen({navigation}) {
   const result = useCourses(filters);
   const {courses, failure, updatedAt, hasNextPage, isFetching} = result;
   const {bookings, refetch: refetchBookings} = useBookings({isVisible: useIsFocused()});
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   function clearFilters() {
     setChipFilters({});
@@ -87,6 +89,7 @@ export function CoursesScreen({navigation}) {
         </TabHeader>
       }>
       <FlatList
+        ref={listRef}
         data={courses}
         renderItem={renderCourse}
         keyboardShouldPersistTaps="handled"

@@ -2,7 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 import {buildBooking, buildCourse} from '../../test/courseBuilders';
 import {createCourseRoutes, openCoursesTab, pressCoursesTab} from '../../test/courseScreens';
-import {replyError} from '../../test/fakeApi';
+import {replyError, waitForever} from '../../test/fakeApi';
 import {flushPromises} from '../../test/renderApp';
 import {pressButton} from '../../test/userActions';
 
@@ -110,7 +110,7 @@ test('a failed refresh keeps the list and says so', async () => {
 });
 
 test('a skeleton shows while the list loads', async () => {
-  await openCoursesTab({routes: {'GET /courses': () => new Promise(() => {})}});
+  await openCoursesTab({routes: {'GET /courses': waitForever}});
   expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
 });
 

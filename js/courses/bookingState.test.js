@@ -11,15 +11,22 @@ const [UPCOMING, RUNNING, ENDED] = [
 test.each([
   [{offsetHours: UPCOMING}, 'upcoming'],
   [{offsetHours: UPCOMING, published: false}, 'withdrawn'],
-  [{offsetHours: UPCOMING, status: 'attended', isLogged: true}, 'logged'],
+  [{offsetHours: UPCOMING, status: 'attended', loggedHours: 7}, 'logged'],
   [{offsetHours: RUNNING}, 'in_progress'],
+  [{offsetHours: RUNNING, loggedHours: 3.5}, 'in_progress'],
+  [{offsetHours: RUNNING, loggedHours: 7}, 'logged'],
+  [{offsetHours: RUNNING, published: false}, 'withdrawn'],
+  [{offsetHours: RUNNING, published: false, loggedHours: 3.5}, 'logged'],
   [{offsetHours: ENDED}, 'unlogged'],
   [{offsetHours: ENDED, published: false}, 'unlogged'],
-  [{offsetHours: ENDED, isLogged: true}, 'logged'],
+  [{offsetHours: ENDED, loggedHours: 3.5}, 'logged'],
   [{offsetHours: ENDED, status: 'attended'}, 'attended'],
   [{offsetHours: ENDED, reportedAbsent: true}, 'absent'],
-])('a booking with %j is %s', ({offsetHours, published = true, isLogged, ...fields}, expectedState) => {
-  const booking = buildBooking({course: buildCourse({offsetHours, published}), ...fields});
-  const activities = isLogged ? [buildActivity({courseId: booking.courseId})] : [];
-  expect(getBookingState(booking, activities, Date.now())).toBe(expectedState);
-});
+])(
+  'a booking of a 7-hour course with %j is %s',
+  ({offsetHours, published = true, loggedHours, ...fields}, expectedState) => {
+    const booking = buildBooking({course: buildCourse({offsetHours, published}), ...fields});
+    const activities = loggedHours ? [buildActivity({courseId: booking.courseId, hours: loggedHours})] : [];
+    expect(getBookingState(booking, activities, Date.now())).toBe(expectedState);
+  },
+);

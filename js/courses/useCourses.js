@@ -11,6 +11,10 @@ const STORED_COURSES_NAME = 'courses';
 const MAX_STORED_COURSES = 90;
 const SEAT_POLL_INTERVAL_MS = 15_000;
 
+function isNotFoundError(error) {
+  return error?.code === 'not_found';
+}
+
 function flattenPages(data) {
   return data?.pages.flatMap(page => page.items);
 }
@@ -25,6 +29,8 @@ export function useCourses(filters) {
     ...useQueryOptions(useIsFocused()),
     queryKey: queryKeys.getCourseList(filters),
     queryFn: ({pageParam, signal}) => listCourses(client, {...filters, cursor: pageParam}, signal),
+    // Course Detail may have shown newer seats or a withdrawal, so each return to the list refreshes it.
+    staleTime: 0,
     initialPageParam: undefined,
     getNextPageParam: page => page.nextCursor,
   });
@@ -60,7 +66,8 @@ export function useCourse(courseId) {
     queryKey: queryKeys.getCourse(courseId),
     queryFn: ({signal}) => getCourse(client, courseId, signal),
     staleTime: 0,
-    refetchInterval: SEAT_POLL_INTERVAL_MS,
+    // A refetch clears `error` until it is answered, which would offer a withdrawn course again on every poll.
+    refetchInterval: ({state}) => (isNotFoundError(state.error) ? false : SEAT_POLL_INTERVAL_MS),
   });
 
   function findListedCourse() {
@@ -71,7 +78,7 @@ export function useCourse(courseId) {
 
   return {
     course: query.data ?? findListedCourse(),
-    isNotFound: query.error?.code === 'not_found',
+    isNotFound: isNotFoundError(query.error),
     failure: useQueryFailure(query),
     refetch: () => query.refetch(),
   };
