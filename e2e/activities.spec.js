@@ -22,7 +22,7 @@ test('a 2-hour clinical webinar adds 2 clinical hours and is listed as manual', 
   await expect(row).not.toContainText('Verified');
   await expectAccessible(page);
   await expect
-    .poll(async () => (await api.request('GET', '/activities', {user})).items)
+    .poll(() => api.listActivities(user))
     .toMatchObject([{type: 'webinar', category: 'clinical', hours: 2, source: 'manual', verified: false}]);
 });
 
@@ -65,8 +65,6 @@ test('deleting an activity removes it and its files, and the totals drop', async
   await expect(page.getByText('1 activity · 2 h')).toBeVisible();
   await page.getByRole('tab', {name: 'Dashboard'}).click();
   await expect(page.getByLabel('2 of 60 hours logged')).toBeVisible();
-  await expect
-    .poll(async () => (await api.request('GET', '/activities', {user})).items)
-    .toMatchObject([{title: 'CPR refresher'}]);
+  await expect.poll(() => api.listActivities(user)).toMatchObject([{title: 'CPR refresher'}]);
   await expect(api.request('GET', `/evidence/${evidence.id}`, {user})).rejects.toThrow('answered 404');
 });

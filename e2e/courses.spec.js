@@ -1,5 +1,5 @@
 const {expect, expectAccessible, test} = require('./fixtures');
-const {createBookedCourse, createCourse, openCourse} = require('./support/courses');
+const {createBookedCourse, createCourse, openCourse, searchCourses} = require('./support/courses');
 
 test('a course of capacity 1 with one booking says Fully booked and has no Book button', async ({page, phone, api}) => {
   const {title} = await createBookedCourse(api, await api.createUser(), {title: 'Microscope mentoring', capacity: 1});
@@ -35,8 +35,20 @@ test('the dashboard’s prompt logs an ended booking from a prefilled entry', as
   await page.getByRole('button', {name: 'Log hours'}).click();
   await page.getByRole('button', {name: 'Save', exact: true}).click();
 
-  await expect
-    .poll(async () => (await api.request('GET', '/activities', {user})).items)
-    .toMatchObject([{courseId, title, hours: 6.5, verified: false}]);
+  await expect.poll(() => api.listActivities(user)).toMatchObject([{courseId, title, hours: 6.5, verified: false}]);
   await expect(page.getByText('Did you attend')).toHaveCount(0);
+});
+
+test('a booked course is marked in the list and appears in My bookings', async ({page, phone, api}) => {
+  const user = await api.createUser();
+  const {title} = await createBookedCourse(api, user, {title: 'Rubber dam techniques'});
+  await phone.openApp({user});
+
+  await searchCourses(page, title);
+  await expect(page.getByRole('button', {name: title})).toContainText('Booked');
+  await expectAccessible(page);
+  await page.getByRole('button', {name: 'My bookings'}).click();
+
+  await expect(page.getByRole('button', {name: 'Cancel booking'})).toBeVisible();
+  await expectAccessible(page);
 });

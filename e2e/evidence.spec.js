@@ -1,5 +1,6 @@
 const {readFile} = require('node:fs/promises');
 const {expect, expectAccessible, test} = require('./fixtures');
+const {scaleText} = require('./screenshots/scaleText');
 const {attachFiles, openActivity, pressButton} = require('./support/activityScreens');
 const {buildCertificatePdf, buildProgramPhoto} = require('./support/evidenceFiles');
 const {PHONE_SIZES} = require('./support/phoneSizes');
@@ -16,8 +17,7 @@ async function openAppAtActivity({page, phone, api}, files = []) {
 }
 
 async function listServerEvidence(api, user) {
-  const {items} = await api.request('GET', '/activities', {user});
-  return items.flatMap(activity => activity.evidence);
+  return (await api.listActivities(user)).flatMap(activity => activity.evidence);
 }
 
 test('a 2 MB PDF attached offline shows pending, then uploaded after reconnecting', async ({page, phone, api}) => {
@@ -60,6 +60,29 @@ test('a truncated PDF that the server refuses shows the cause', async ({page, ph
   await attachFiles({page, phone}, [{...file, buffer: file.buffer.subarray(0, 300)}]);
 
   await expect(page.getByRole('alert')).toContainText('“Certificate.pdf” is damaged or incomplete.');
+  await expectAccessible(page);
+});
+
+test('a refused upload is listed among the items that are not backed up', async ({page, phone, api}) => {
+  await openAppAtActivity({page, phone, api});
+  await attachFiles({page, phone}, [{name: 'Setup.pdf', mimeType: 'application/pdf', buffer: Buffer.from('MZ')}]);
+  await page.getByRole('button', {name: 'Setup.pdf, Failed'}).waitFor();
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Review');
+
+  await expect(page.getByRole('button', {name: TITLE})).toContainText('Upload failed');
+  await expectAccessible(page);
+});
+
+test('an upload badge stays on one line with text at 200%', async ({page, phone, api}) => {
+  await openAppAtActivity({page, phone, api}, [await buildCertificatePdf()]);
+  const label = page.getByRole('button', {name: 'Certificate.pdf, Uploaded'}).getByText('Uploaded');
+  const {height} = await label.boundingBox();
+
+  await page.evaluateHandle(scaleText, 2);
+
+  await expect(label).toHaveCSS('height', `${2 * height}px`);
 });
 
 test('evidence from another phone opens, and then opens and shares offline', async ({page, phone, api}) => {

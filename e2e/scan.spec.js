@@ -1,14 +1,7 @@
 const QRCode = require('qrcode');
 const {expect, expectAccessible, test} = require('./fixtures');
+const {pressButton} = require('./support/activityScreens');
 const {createCourse} = require('./support/courses');
-
-function openScan(app) {
-  return app.getByRole('button', {name: 'Scan', exact: true}).click();
-}
-
-async function listActivities(api, user) {
-  return (await api.request('GET', '/activities', {user})).items;
-}
 
 test.describe('beside the preview’s controls', () => {
   test.use({viewport: {width: 1280, height: 900}});
@@ -21,7 +14,7 @@ test.describe('beside the preview’s controls', () => {
     await page.goto('/');
     const app = page.frameLocator('iframe');
 
-    await openScan(app);
+    await pressButton(app, 'Scan');
     await page.getByLabel('Scan an image').setInputFiles({name: 'code.png', mimeType: 'image/png', buffer});
     await app.getByRole('button', {name: 'Save to my logbook'}).click();
     await app.getByRole('button', {name: 'View activity'}).click();
@@ -29,7 +22,7 @@ test.describe('beside the preview’s controls', () => {
     await expect(app.getByRole('heading', {name: title})).toBeVisible();
     await expect(app.getByText('Verified', {exact: true}).last()).toBeVisible();
     await expect(app.getByText('6.5 h', {exact: true}).last()).toBeVisible();
-    expect(await listActivities(api, user)).toMatchObject([{title, hours: 6.5, category: 'clinical', verified: true}]);
+    expect(await api.listActivities(user)).toMatchObject([{title, hours: 6.5, category: 'clinical', verified: true}]);
   });
 });
 
@@ -43,12 +36,12 @@ test('scanning a code again says Already logged, opens the entry and makes no du
   await api.request('POST', '/scans', {user, data: JSON.parse(qrText)});
   await phone.openApp({user});
 
-  await openScan(page);
+  await pressButton(page, 'Scan');
   await phone.showCode(qrText);
 
   await expect(page.getByText('Already logged')).toBeVisible();
   await expect(page.getByRole('heading', {name: title})).toBeVisible();
-  expect(await listActivities(api, user)).toHaveLength(1);
+  expect(await api.listActivities(user)).toHaveLength(1);
 });
 
 test('with the camera denied, Scan explains why and offers Open Settings and Add manually', async ({
@@ -58,7 +51,7 @@ test('with the camera denied, Scan explains why and offers Open Settings and Add
 }) => {
   await phone.openApp({user: await api.createUser(), permissions: {camera: 'blocked'}});
 
-  await openScan(page);
+  await pressButton(page, 'Scan');
 
   await expect(page.getByText('Cuspid needs the camera to read the attendance code')).toBeVisible();
   await expect(page.getByRole('button', {name: 'Open Settings'})).toBeVisible();
@@ -70,15 +63,21 @@ test('a code scanned offline survives a restart and is logged from the dashboard
   const user = await api.createUser();
   const {qrText} = await createCourse(api);
   await phone.openApp({user, state: {isOffline: true}});
-  await openScan(page);
+  await pressButton(page, 'Scan');
+  await page.getByRole('button', {name: 'Turn torch on'}).waitFor();
+  await expectAccessible(page);
   await phone.showCode(qrText);
   await expect(page.getByText('Connect to verify this code')).toBeVisible();
+  await expectAccessible(page);
 
   await phone.restartApp();
   await phone.goOnline();
   await page.getByRole('button', {name: 'Verify now'}).click();
+  await page.getByRole('button', {name: 'Save to my logbook'}).waitFor();
+  await expectAccessible(page);
   await page.getByRole('button', {name: 'Save to my logbook'}).click();
 
   await expect(page.getByText('Saved to your logbook')).toBeVisible();
-  expect(await listActivities(api, user)).toMatchObject([{verified: true}]);
+  await expectAccessible(page);
+  expect(await api.listActivities(user)).toMatchObject([{verified: true}]);
 });

@@ -1,3 +1,4 @@
+const {randomUUID} = require('node:crypto');
 const {attachFiles, openActivitiesTab, openActivity, pressButton} = require('../support/activityScreens');
 const {buildCertificatePdf, buildProgramPhoto} = require('../support/evidenceFiles');
 const {expect, getDate, test} = require('./fixtures');
@@ -46,13 +47,12 @@ async function buildLogbook(page) {
   ];
 }
 
-/** Changes what the phone pulls, for states that only a scan can create. */
-function markPulledActivitiesVerified(page) {
+/** Changes what the phone pulls, for states that are slow to arrange through the API. */
+function changePulledActivities(page, changeActivities) {
   return page.route('**/api/sync*', async route => {
     const response = await route.fetch();
     const body = await response.json();
-    const activities = body.activities.map(activity => ({...activity, source: 'qr', verified: true}));
-    await route.fulfill({response, json: {...body, activities}});
+    await route.fulfill({response, json: {...body, activities: changeActivities(body.activities)}});
   });
 }
 
@@ -111,6 +111,7 @@ test('new activity', async ({page, phone, api, capture}) => {
   await phone.openApp({user: await api.createUser({activities: [CONFERENCE, {}]})});
   await pressButton(page, 'Add manually');
   await capture('form-empty');
+  await capture('form-category', {scrollTo: page.getByRole('radiogroup', {name: 'Category'})});
 
   await page.getByRole('button', {name: /^End date/}).click();
   await phone.pickDate(getDate(-1));
@@ -139,9 +140,22 @@ test('new activity', async ({page, phone, api, capture}) => {
   await capture('form-add-another');
 });
 
+test('full logbook', async ({page, phone, api, capture}) => {
+  const {LIMITS} = await import('cpd-rules');
+  const user = await api.createUser({activities: [{}]});
+  const repeatToLimit = activity =>
+    Array.from({length: LIMITS.activitiesPerUser}, () => ({...activity, id: randomUUID()}));
+  await changePulledActivities(page, activities => activities.flatMap(repeatToLimit));
+  await phone.openApp({user, isSynced: false});
+  await pressButton(page, 'Add manually');
+  await expect(page.getByText('Your logbook is at its limit')).toBeVisible();
+  await capture('form-logbook-full');
+});
+
 test('verified activity', async ({page, phone, api, capture}) => {
   const user = await api.createUser({activities: [CONFERENCE]});
-  await markPulledActivitiesVerified(page);
+  const scanFields = {source: 'qr', verified: true, scanLat: -28.0167, scanLng: 153.4};
+  await changePulledActivities(page, activities => activities.map(activity => ({...activity, ...scanFields})));
   await phone.openApp({user, isSynced: false});
   await openActivity(page, CONFERENCE.title);
   await capture('detail-verified');

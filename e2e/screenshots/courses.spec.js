@@ -1,3 +1,4 @@
+const {randomUUID} = require('node:crypto');
 const {createBookedCourse, createCourse, openCourse} = require('../support/courses');
 const {expect, getDate, test} = require('./fixtures');
 
@@ -76,6 +77,20 @@ test('withdrawn course', async ({page, phone, api, capture}) => {
   await createCourse(api, {id, published: false});
 });
 
+test('a course that is not on the phone', async ({page, phone, api, capture}) => {
+  const courseId = randomUUID();
+  const requestedRoute = new Promise(resolve => page.route(`**/api/courses/${courseId}`, resolve, {times: 1}));
+  await phone.openApp({user: await api.createUser()});
+  await phone.restartApp({notification: {data: {kind: 'course_start', courseId}}});
+  const route = await requestedRoute;
+  await capture('detail-loading');
+
+  await page.route(`**/api/courses/${courseId}`, failWith503);
+  await failWith503(route);
+  await expect(page.getByText('Couldn’t load this course')).toBeVisible();
+  await capture('detail-error');
+});
+
 test('bookings', async ({page, phone, api, capture}) => {
   const user = await api.createUser({activities: ACTIVITIES});
   const {items: courses} = await api.request('GET', '/courses?search=posterior', {user});
@@ -96,10 +111,15 @@ test('bookings', async ({page, phone, api, capture}) => {
 });
 
 test('bookings without results', async ({page, phone, api, capture}) => {
-  await page.route('**/api/bookings', failWith503);
+  const heldRoutes = [];
+  await page.route('**/api/bookings', route => heldRoutes.push(route));
   await phone.openApp({user: await api.createUser()});
   await page.getByRole('tab', {name: 'Courses'}).click();
   await page.getByRole('button', {name: 'My bookings'}).click();
+  await capture('bookings-loading');
+
+  await page.route('**/api/bookings', failWith503);
+  await Promise.allSettled(heldRoutes.map(failWith503));
   await expect(page.getByText('Couldn’t load your bookings')).toBeVisible();
   await capture('bookings-error');
 

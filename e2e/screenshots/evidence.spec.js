@@ -33,7 +33,7 @@ test('adding evidence', async ({page, phone, api, capture}) => {
   await capture('uploading', {scrollTo});
 
   await page.getByRole('button', {name: /^Letter of completion/}).click();
-  await capture('viewer-unreadable');
+  await capture('viewer-refused');
 });
 
 test('viewer', async ({page, phone, api, capture}) => {

@@ -84,3 +84,43 @@ test('no camera', async ({page, phone, api, capture}) => {
   await expect(page.getByText('No camera available')).toBeVisible();
   await capture('no-camera');
 });
+
+test('asking for camera permission', async ({page, phone, api, capture}) => {
+  await openScan({page, phone}, {user: await api.createUser(), state: {permissionAnswers: {camera: null}}});
+  await expect(page.getByText('Allow camera access')).toBeVisible();
+  await capture('camera-asking');
+});
+
+test('a phone whose storage is full', async ({page, phone, api, capture}) => {
+  await openScan({page, phone}, {user: await api.createUser()});
+  await phone.updateState({isStorageFull: true, isOffline: true});
+  await phone.showCode((await createCourse(api)).qrText);
+  await expect(page.getByText('Your phone couldn’t keep the code')).toBeVisible();
+  await capture('storage-full-offline');
+
+  await phone.goOnline();
+  await page.getByRole('button', {name: 'Try again'}).click();
+  await page.getByRole('button', {name: 'Save to my logbook'}).click();
+  await expect(page.getByText('It’s safe in your account')).toBeVisible();
+  await capture('storage-full-saved');
+});
+
+test('a full logbook', async ({page, phone, api, capture}) => {
+  await page.route('**/api/scans', route => route.fulfill({status: 409, json: {error: 'activity_limit_reached'}}));
+  await openScan({page, phone}, {user: await api.createUser()});
+  await phone.showCode((await createCourse(api)).qrText);
+  await page.getByRole('button', {name: 'Save to my logbook'}).click();
+  await expect(page.getByText('Your logbook is full')).toBeVisible();
+  await capture('logbook-full');
+});
+
+test('a code that another phone logged', async ({page, phone, api, capture}) => {
+  const user = await api.createUser();
+  const {qrText} = await createCourse(api);
+  await openScan({page, phone}, {user});
+  await page.route('**/api/sync*', () => {});
+  await api.request('POST', '/scans', {user, data: JSON.parse(qrText)});
+  await phone.showCode(qrText);
+  await expect(page.getByText('The entry will open as soon as')).toBeVisible();
+  await capture('already-logged-waiting');
+});

@@ -67,6 +67,10 @@ function createApi(requestContext) {
     return activity;
   }
 
+  async function listActivities(user) {
+    return (await request('GET', '/activities', {user})).items;
+  }
+
   /** Signs up a user. `profile` overrides profile fields; null leaves the user before onboarding. */
   async function createUser({email = createEmail(), profile = {}, activities = []} = {}) {
     const tokens = await request('POST', '/auth/signup', {data: {email, password: PASSWORD}});
@@ -92,7 +96,7 @@ function createApi(requestContext) {
     return message;
   }
 
-  return {request, signIn, createActivity, createUser, waitForMail};
+  return {request, signIn, createActivity, createUser, listActivities, waitForMail};
 }
 
 module.exports = {PASSWORD, createApi, createEmail, getDate};

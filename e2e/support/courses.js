@@ -13,10 +13,14 @@ async function createBookedCourse(api, user, {offsetHours = [48, 56], ...fields}
   return createCourse(api, {...fields, id, offsetHours});
 }
 
-async function openCourse(page, title) {
+async function searchCourses(page, searchText) {
   await page.getByRole('tab', {name: 'Courses'}).click();
-  await page.getByRole('searchbox').fill(title);
+  await page.getByRole('searchbox').fill(searchText);
+}
+
+async function openCourse(page, title) {
+  await searchCourses(page, title);
   await page.getByRole('button', {name: title}).click();
 }
 
-module.exports = {createBookedCourse, createCourse, openCourse};
+module.exports = {createBookedCourse, createCourse, openCourse, searchCourses};

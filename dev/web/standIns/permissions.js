@@ -4,7 +4,7 @@ export function setPermissionStatus(name, status) {
   updateDeviceState({permissionStatuses: {...getDeviceState().permissionStatuses, [name]: status}});
 }
 
-/** Sets the status that the next system prompt for `name` results in. */
+/** Sets the status that the next system prompt for `name` results in. With null, the prompt stays open. */
 export function setPermissionAnswer(name, answer) {
   updateDeviceState({permissionAnswers: {...getDeviceState().permissionAnswers, [name]: answer}});
 }
@@ -14,6 +14,9 @@ export const permissions = {
   async request(name) {
     const {permissionStatuses, permissionAnswers} = getDeviceState();
     if (permissionStatuses[name] === 'denied') {
+      if (permissionAnswers[name] === null) {
+        return new Promise(() => {});
+      }
       setPermissionStatus(name, permissionAnswers[name]);
     }
     return permissions.check(name);
