@@ -1,7 +1,15 @@
 import {SHORTFALL_LEAD_DAY_OPTIONS} from 'cpd-rules';
 import {StyleSheet, View} from 'react-native';
-import {Banner, Chip, ListCard, SectionHeader, SkeletonList, SwitchRow, useSaveErrorHandler} from '../components';
-import {useServices} from '../services/ServicesContext';
+import {
+  Banner,
+  Chip,
+  ListCard,
+  SectionHeader,
+  SkeletonList,
+  SwitchRow,
+  useOpenSettings,
+  useSaveErrorHandler,
+} from '../components';
 import {commonStrings} from '../strings/common';
 import {reminderStrings} from '../strings/reminders';
 import {useLogbook, useReminders, useSyncStatus} from '../sync';
@@ -12,11 +20,11 @@ import {useNotificationPermission} from './useNotificationPermission';
 const strings = reminderStrings.settings;
 
 function NotificationsOffBanner({canAsk, requestPermission}) {
-  const {permissions} = useServices();
+  const openSettings = useOpenSettings();
   const {offTitle, offMessage, allow} = reminderStrings.permission;
   const action = canAsk
     ? {label: allow, onPress: requestPermission}
-    : {label: commonStrings.openSettings, onPress: permissions.openSettings};
+    : {label: commonStrings.openSettings, onPress: openSettings};
   return <Banner tone="warning" icon="bell-off-outline" title={offTitle} message={offMessage} actions={[action]} />;
 }
 
