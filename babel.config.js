@@ -4,6 +4,8 @@ const CONFIG_MODULE_PATH = path.join(__dirname, 'js', 'native', 'config.js');
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  // Leaves Paper's unused components out of release bundles.
+  env: {production: {plugins: ['react-native-paper/babel']}},
   overrides: [
     {
       test: filename => filename === CONFIG_MODULE_PATH,

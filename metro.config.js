@@ -1,3 +1,4 @@
+const fs = require('node:fs');
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
@@ -17,10 +18,17 @@ function createDirectoryPattern(name) {
 }
 
 module.exports = mergeConfig(defaultConfig, {
-  // Metro's cache does not see inlined values, so a changed value would otherwise ship stale.
-  cacheVersion: `${appVersion} ${apiUrl}`,
+  // Metro's cache sees neither inlined values nor Babel's configuration, so a change would otherwise ship stale.
+  cacheVersion: [appVersion, apiUrl, fs.readFileSync(path.join(__dirname, 'babel.config.js'), 'utf8')].join(' '),
   resolver: {
     blockList: [defaultConfig.resolver.blockList, UNBUNDLED_DIRECTORIES.map(createDirectoryPattern)].flat(),
+    // @hookform/resolvers loads react-hook-form with `require`, which would bundle its CommonJS build as a second copy.
+    resolveRequest: (context, moduleName, platform) =>
+      context.resolveRequest(
+        moduleName === 'react-hook-form' ? {...context, isESMImport: true} : context,
+        moduleName,
+        platform,
+      ),
   },
   transformer: {
     getTransformOptions(entryPoints, options, getDependenciesOf) {

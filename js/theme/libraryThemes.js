@@ -1,5 +1,6 @@
 import {DefaultTheme} from '@react-navigation/native';
-import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme, so importing either bundles every component.
+import {DefaultTheme as DefaultPaperTheme} from 'react-native-paper';
 import {darkColors, lightColors} from './colors';
 
 /** Maps every Paper colour role to Cuspid's tokens, so that none of Paper's default purple appears. */
@@ -45,7 +46,7 @@ export function createPaperTheme({isDark, colors, tones}) {
       ...Object.fromEntries([1, 2, 3, 4, 5].map(level => [`level${level}`, colors.surface])),
     },
   };
-  return {...(isDark ? MD3DarkTheme : MD3LightTheme), colors: {...accentRoles, ...surfaceRoles}};
+  return {...DefaultPaperTheme, dark: isDark, colors: {...accentRoles, ...surfaceRoles}};
 }
 
 export function createNavigationTheme({isDark, colors}) {
