@@ -18,6 +18,7 @@ export function SearchBar({value, placeholder, onChangeText}) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
         onChangeText={onChangeText}
         style={styles.input}
       />
