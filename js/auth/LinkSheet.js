@@ -54,7 +54,8 @@ export function LinkSheet({token, onOpened, onClose}) {
 
   function requestNewLink() {
     onClose();
-    navigation.navigate('RequestLink', undefined, {pop: true});
+    // Merging keeps the email and `isRecovery` of a request that is still in the stack.
+    navigation.navigate('RequestLink', undefined, {pop: true, merge: true});
   }
 
   const unusableLink = isSignedIn

@@ -115,16 +115,28 @@ describe('while signed out', () => {
 });
 
 describe('a forgotten password', () => {
+  async function requestResetLink() {
+    await enterText('Email', EMAIL);
+    await pressButton('Forgot password?');
+    await pressButton('Email me a link');
+  }
+
   function openResetLink(options) {
     return openLink({isSignedIn: false, link: {purpose: 'reset_password'}, ...options});
   }
 
   test('requests a reset link for the typed email', async () => {
     const {api} = await renderWithLink({isSignedIn: false});
-    await enterText('Email', EMAIL);
-    await pressButton('Forgot password?');
-    await pressButton('Email me a link');
+    await requestResetLink();
     expect(api.getRequests('POST /auth/magic-link')[0].body).toEqual({email: EMAIL, purpose: 'reset_password'});
+  });
+
+  test('whose link has expired leads to another reset link', async () => {
+    const app = await renderWithLink({isSignedIn: false, routes: {[PREVIEW]: () => replyError(410, 'link_expired')}});
+    await requestResetLink();
+    await emitLink(app);
+    await pressButton('Get a new link');
+    expect(screen.getByRole('heading', {name: 'Forgot your password?'})).toBeOnTheScreen();
   });
 
   test('is replaced without the current one, on a phone that did not request the link', async () => {

@@ -83,7 +83,8 @@ export const authStrings = {
     expiredTitle: 'This link has expired',
     usedTitle: 'This link has already been used',
     requestAnother: 'For your security, each link works once and only for a short time.',
-    stillSignedIn: 'You’re still signed in. If you need a new link, you can ask for one in Settings.',
+    stillSignedIn:
+      'You’re still signed in. If you need a new link, you can ask for one under Change email or Change password.',
     newLink: 'Get a new link',
     signInRequired: {
       title: 'Sign in first',

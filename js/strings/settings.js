@@ -15,10 +15,6 @@ export function formatUnsyncedWork({changeCount, fileCount, codeCount = 0}) {
   return items.length > 0 ? formatList(items) : null;
 }
 
-function formatRequirement({requiredHours}) {
-  return requiredHours === 0 ? 'not registered' : formatHours(requiredHours);
-}
-
 export const settingsStrings = {
   title: 'Settings',
   version: version => `Cuspid ${version}`,
@@ -82,7 +78,9 @@ export const settingsStrings = {
     previousHours: hours => `was ${formatHours(hours)}`,
     confirmTitle: 'Change your required hours?',
     change: ({cycle, previous, next}) =>
-      `${formatCycleYears(cycle)}: ${formatRequirement(next)} (was ${formatRequirement(previous)})`,
+      next.requiredHours === 0
+        ? `${formatCycleYears(cycle)}: not registered`
+        : `${formatCycleYears(cycle)}: ${formatHours(next.requiredHours)} (was ${formatHours(previous.requiredHours)})`,
     confirm: 'Save changes',
     saved: 'Profile saved',
   },
