@@ -93,7 +93,7 @@ test('the pages behind Settings are accessible', async ({page, phone, api}) => {
 });
 
 test('another user’s link switches accounts only after a question', async ({page, phone, api}) => {
-  const otherUser = await api.createUser({activities: [{title: 'Implant planning'}]});
+  const otherUser = await createConfirmedUser(api, {activities: [{title: 'Implant planning'}]});
   await phone.openApp({user: await api.createUser({activities: [{title: 'CPR refresher'}]})});
   await expect(page.getByText('CPR refresher')).toBeVisible();
 

@@ -15,6 +15,8 @@ function ScrollingContent({hero, refreshControl, contentStyle, children}) {
   return (
     <FieldScrollingContext.Provider value={scroller}>
       <ScrollView
+        // A hardware keyboard must be able to scroll content that has no control in it.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={styles.growing}
