@@ -99,7 +99,9 @@ describe('an export of mixed files', () => {
   });
 
   it('indexes each file at the pages that carry its label, also across parts', () => {
-    const expectedLines = files.map((file, index) => `${file.fileName} ${formatLocation(listPagesOfFile(index))}`);
+    const expectedLines = files.map(
+      (file, index) => `File 1: ${file.fileName} ${formatLocation(listPagesOfFile(index))}`,
+    );
 
     const indexLines = pages.slice(SUMMARY_PAGE_COUNT, SUMMARY_PAGE_COUNT + 2).flatMap(page => page.text.split('\n'));
     expect(indexLines.filter(line => / Part \d+, page/.test(line))).toEqual(expectedLines);

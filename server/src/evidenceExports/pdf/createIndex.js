@@ -27,17 +27,18 @@ function createLines(name, style, cells = []) {
   return [[...firstLine, ...cells].sort((first, second) => first.x - second.x), ...otherLines];
 }
 
-function createFileLines({fileName, omissionReason, location}, partCount) {
+/** The file's number matches the label on its pages, and identifies it when its name is unprintable or repeated. */
+function createFileLines(file, partCount) {
+  const {omissionReason, location} = file;
+  const label = strings.index.fileLabel(file);
   const locationCell = {x: RIGHT, align: 'right'};
   if (omissionReason) {
     return [
-      ...createLines(fileName, BODY, [
-        {...locationCell, ...BOLD, color: COLORS.error, text: strings.index.notIncluded},
-      ]),
+      ...createLines(label, BODY, [{...locationCell, ...BOLD, color: COLORS.error, text: strings.index.notIncluded}]),
       ...createLines(strings.index.omissionReasons[omissionReason], {...BODY, color: COLORS.error}),
     ];
   }
-  return createLines(fileName, BODY, [{...locationCell, ...BODY, text: strings.index.location(location, partCount)}]);
+  return createLines(label, BODY, [{...locationCell, ...BODY, text: strings.index.location(location, partCount)}]);
 }
 
 /** Returns the lines of each activity. */

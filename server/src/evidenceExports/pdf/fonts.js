@@ -1,10 +1,15 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import fontkit from '@cantoo/fontkit';
+import {strings} from './strings.js';
 
 /** In order of preference. Each family is split into one file per Unicode range, so only the files in use are read. */
 const FAMILIES = ['noto-sans', 'noto-sans-sc', 'noto-sans-kr'];
-const REPLACEMENT_CHARACTER = '□';
+/** These have no font here, because pdf-lib neither positions marks nor lays out right-to-left text. */
+const UNPRINTABLE_SCRIPTS =
+  'Arabic Bengali Ethiopic Gujarati Gurmukhi Hebrew Kannada Khmer Lao Malayalam Myanmar Sinhala Tamil Telugu Thai'
+    .split(' ')
+    .map(name => ({name, pattern: new RegExp(`\\p{Script_Extensions=${name}}`, 'u')}));
 
 const require = createRequire(import.meta.url);
 const graphemeSegmenter = new Intl.Segmenter('en', {granularity: 'grapheme'});
@@ -45,23 +50,41 @@ export function splitGraphemes(text) {
   return Array.from(graphemeSegmenter.segment(text), ({segment}) => segment);
 }
 
-/**
- * Splits `text` into runs that one font file can print. A character that no font has becomes a box.
- * @returns {{text: string, face: {name: string, bytes: Buffer, font: object}}[]}
- */
-export function splitFontRuns(text, weight) {
-  const printableText = text
+function getPlaceholder(character) {
+  return strings.unprintableText(UNPRINTABLE_SCRIPTS.find(({pattern}) => pattern.test(character))?.name);
+}
+
+/** Returns `text` on one line, with each phrase that no font can print replaced by one placeholder, such as "[Thai text]". */
+export function toPrintableText(text, weight = 400) {
+  const line = text
     .normalize()
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
     .replace(/[\s\p{Control}]/gu, ' ');
-  const runs = [];
-  for (const character of printableText) {
-    const face = findFace(character, weight);
-    const run = face ? {text: character, face} : splitFontRuns(REPLACEMENT_CHARACTER, weight)[0];
-    if (runs.at(-1)?.face === run.face) {
-      runs.at(-1).text += run.text;
+  let printableText = '';
+  for (const character of line) {
+    if (findFace(character, weight)) {
+      printableText += character;
     } else {
-      runs.push(run);
+      const placeholder = getPlaceholder(character);
+      const previousText = printableText.trimEnd();
+      printableText = previousText.endsWith(placeholder) ? previousText : printableText + placeholder;
+    }
+  }
+  return printableText;
+}
+
+/**
+ * Splits the printable form of `text` into runs that one font file can print.
+ * @returns {{text: string, face: {name: string, bytes: Buffer, font: object}}[]}
+ */
+export function splitFontRuns(text, weight) {
+  const runs = [];
+  for (const character of toPrintableText(text, weight)) {
+    const face = findFace(character, weight);
+    if (runs.at(-1)?.face === face) {
+      runs.at(-1).text += character;
+    } else {
+      runs.push({text: character, face});
     }
   }
   return runs;

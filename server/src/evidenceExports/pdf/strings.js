@@ -29,6 +29,7 @@ export const strings = {
   footer: ({practitioner, cycle}) => joinDetails(practitioner.registrationNo, `CPD evidence ${formatCycle(cycle)}`),
   pageNumber: ({partNumber, partCount, pageNumber}) =>
     joinDetails(partCount > 1 && `Part ${partNumber} of ${partCount}`, `Page ${pageNumber}`),
+  unprintableText: scriptName => `[${scriptName ? `${scriptName} text` : 'symbols'}]`,
   activityLabel: activityNumber => `Activity ${activityNumber}`,
   filePosition: ({fileNumber, activityFileCount, pageCount}, pageIndex) =>
     joinDetails(
@@ -45,6 +46,7 @@ export const strings = {
     omissions: fileCount =>
       `${formatCount(fileCount, 'file')} could not be included, and ${fileCount === 1 ? 'is' : 'are'} marked “Not included” below.`,
     headings: {number: 'No.', name: 'Activity and files', location: 'Where to find it'},
+    fileLabel: ({fileNumber, fileName}) => `File ${fileNumber}: ${fileName}`,
     location: formatLocation,
     notIncluded: 'Not included',
     omissionReasons: {

@@ -1,6 +1,6 @@
 import fontkit from '@cantoo/fontkit';
 import {degrees, drawText as createTextOperators} from '@cantoo/pdf-lib';
-import {splitFontRuns, splitGraphemes} from './fonts.js';
+import {splitFontRuns, splitGraphemes, toPrintableText} from './fonts.js';
 
 /** @typedef {{size: number, weight?: 400 | 700, color?: import('@cantoo/pdf-lib').Color}} TextStyle */
 
@@ -42,7 +42,9 @@ export function wrapText(text, style, maxWidth) {
   if (!isTooWide(text)) {
     return [text];
   }
-  const tokens = text.split(/(?<=\s)/).flatMap(word => (isTooWide(word) ? splitGraphemes(word) : [word]));
+  const tokens = toPrintableText(text, style.weight)
+    .split(/(?<=\s)/)
+    .flatMap(word => (isTooWide(word) ? splitGraphemes(word) : [word]));
   const lines = [''];
   for (const token of tokens) {
     if (lines.at(-1) !== '' && isTooWide(lines.at(-1) + token)) {
