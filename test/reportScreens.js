@@ -1,15 +1,11 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {flushPromises, renderApp} from './renderApp';
-
-export async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await flushPromises();
-}
+import {screen} from '@testing-library/react-native';
+import {renderApp} from './renderApp';
+import {pressButton} from './userActions';
 
 /** Launches the app with `renderApp`'s options and opens the Reports tab. */
 export async function openReports(options) {
   const app = await renderApp(options);
-  await press('tab', 'Reports');
+  await pressButton('Reports', 'tab');
   return app;
 }
 
@@ -20,4 +16,8 @@ export function findShareButton() {
 
 export function getPrintedHtml(services) {
   return services.pdfGenerator.getCalls().at(-1).html;
+}
+
+export function listExportPaths(services) {
+  return services.files.listPaths().filter(path => path.startsWith('cache/exports/'));
 }

@@ -33,14 +33,14 @@ export const CvActivityRow = memo(function Row({activity, isSelected, isFirst, i
         <Icon size={24} {...getIconProps(exclusionReason, isSelected)} />
         <View style={styles.filling}>
           <View style={styles.titleLine}>
-            <Text variant="rowTitle" color={color} numberOfLines={2} style={styles.filling}>
+            <Text variant="rowTitle" color={color} style={styles.filling}>
               {activity.title}
             </Text>
             <Text variant="figure" color={color}>
               {formatHours(activity.hours)}
             </Text>
           </View>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {[formatDateRange(activity), activity.providerName].filter(Boolean).join(' · ')}
           </Text>
           {exclusionReason && (

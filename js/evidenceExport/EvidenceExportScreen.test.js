@@ -1,7 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildActivity, buildEvidence} from '../../test/builders';
 import {failWithNetworkError, replyError} from '../../test/fakeApi';
-import {findShareButton, openReports, press} from '../../test/reportScreens';
+import {findShareButton, listExportPaths, openReports} from '../../test/reportScreens';
+import {pressButton} from '../../test/userActions';
 import {flushPromises} from '../../test/renderApp';
 import {MAX_REQUEST_ATTEMPTS, POLL_INTERVAL_MS, RETRY_DELAY_MS} from './runEvidenceExport';
 
@@ -51,7 +52,7 @@ function openReportsWithExportRoutes({routes, ...options} = {}) {
 
 /** Resolves after the first poll, when the export gets that far. */
 async function pressExportButton(name = /^Export with \d+ evidence/) {
-  await press('button', name);
+  await pressButton(name);
   await advanceTime(0);
   await advanceTime(POLL_INTERVAL_MS);
 }
@@ -64,10 +65,6 @@ async function startExport(options) {
 
 function getManifest(api) {
   return JSON.parse(api.getRequests(CREATE_ROUTE)[0].body.manifest);
-}
-
-function listExportFiles(services) {
-  return services.files.listPaths().filter(path => path.startsWith('cache/exports/'));
 }
 
 describe('the request', () => {
@@ -154,14 +151,14 @@ describe('Cancel', () => {
   it('deletes the export on the server, even before its creation was answered', async () => {
     const {api} = await startExport({routes: {[CREATE_ROUTE]: never}});
 
-    await press('button', 'Cancel');
+    await pressButton('Cancel');
 
     expect(api.getRequests(DELETE_ROUTE)[0].params.id).toBe(api.getRequests(CREATE_ROUTE)[0].body.id);
   });
 
   it('stops the polling', async () => {
     const {api} = await startExport({routes: {[POLL_ROUTE]: replyWithExport({status: 'running'})}});
-    await press('button', 'Cancel');
+    await pressButton('Cancel');
     const pollCount = api.getRequests(POLL_ROUTE).length;
 
     await advanceTime(3 * POLL_INTERVAL_MS);
@@ -179,7 +176,7 @@ describe('the preview', () => {
   it('shares all parts together, under the server’s names', async () => {
     const {services} = await startExport({routes: {[POLL_ROUTE]: replyWithExport({parts})}});
 
-    await press('button', 'Share 2 PDFs');
+    await pressButton('Share 2 PDFs');
 
     const {paths} = services.share.getCalls()[0];
     expect(paths.map(path => [path.split('/').pop(), String(services.files.readBytes(path))])).toEqual([
@@ -197,9 +194,18 @@ describe('the preview', () => {
   it('removes the files from the phone when it closes', async () => {
     const {services} = await startExport();
 
-    await press('button', 'Back');
+    await pressButton('Back');
 
-    expect(listExportFiles(services)).toEqual([]);
+    expect(listExportPaths(services)).toEqual([]);
+  });
+
+  it('keeps shared files when it closes', async () => {
+    const {services} = await startExport();
+    await pressButton('Share PDF');
+
+    await pressButton('Back');
+
+    expect(listExportPaths(services)).toContain(services.share.getCalls()[0].paths[0]);
   });
 
   it('says which part is over the limit, and why', async () => {
@@ -219,9 +225,9 @@ describe('the preview', () => {
 
   it('leads from the reason for an omission to the activity', async () => {
     await startExport({routes: omission});
-    await press('button', 'See why');
+    await pressButton('See why');
 
-    await press('button', /couldn’t be turned into pages/);
+    await pressButton(/couldn’t be turned into pages/);
 
     expect(screen.getByRole('button', {name: /^Add evidence/})).toBeOnTheScreen();
   });
@@ -237,7 +243,7 @@ describe('offline', () => {
   it('offers the summary', async () => {
     await startExport({isOnline: false});
 
-    await press('button', 'Export summary only');
+    await pressButton('Export summary only');
 
     expect(await findShareButton()).toBeOnTheScreen();
   });

@@ -10,7 +10,7 @@ import {OmittedFilesBanner} from './OmittedFilesBanner';
 /** The findings about files are left to `omittedFiles`, which names each one. */
 const ACTIVITY_FINDING_KINDS = ['deleted_elsewhere', 'rejected_changes'];
 
-export function ExportPreview({cycle, result: {paths, omittedFiles, oversizedParts}, onExportAgain}) {
+export function ExportPreview({cycle, result: {paths, omittedFiles, oversizedParts}, onExportAgain, onShared}) {
   const navigation = useNavigation();
   const findings = checkSyncState({
     activities: useActivities(),
@@ -48,8 +48,7 @@ export function ExportPreview({cycle, result: {paths, omittedFiles, oversizedPar
         actions={[{label: reportStrings.summaryPreview.review, onPress: () => navigation.navigate('SyncProblems')}]}
       />
     ),
-    paths.length > 1 && <Banner key="parts" icon="file-multiple-outline" message={strings.parts(paths.length)} />,
   ].filter(Boolean);
 
-  return <PdfPreview title={strings.title} paths={paths} notices={notices} />;
+  return <PdfPreview title={strings.title} paths={paths} notices={notices} onShared={onShared} />;
 }

@@ -63,7 +63,7 @@ function useCompletedCount({phase, completedCount = 0, itemCount}) {
 }
 
 /** `progress` is `{phase, itemCount?, completedCount?, itemFraction?}`. Leaving the screen cancels the export. */
-export function ExportProgress({progress}) {
+export function ExportProgress({progress = {phase: 'syncing'}}) {
   const navigation = useNavigation();
   const {phase, itemCount = 1, itemFraction = 0} = progress;
   const {step: currentStep, start, end} = PHASES[phase];

@@ -6,6 +6,7 @@ import {
   downloadEvidenceExportPart,
   getEvidenceExport,
 } from '../api/evidenceExports';
+import {ExportError} from '../reports/ExportError';
 import {createSummaryPdf} from '../reports/summary/createSummaryPdf';
 import {buildSummaryReport} from '../reports/summary/summaryReport';
 import {buildManifest, describeProblems, listEvidencedActivities} from './manifest';
@@ -14,16 +15,7 @@ export const POLL_INTERVAL_MS = 700;
 export const RETRY_DELAY_MS = 2000;
 export const MAX_REQUEST_ATTEMPTS = 6;
 
-/** `kind` is 'offline', 'server' or 'phone', and selects what the screen says. */
-export class ExportError extends Error {
-  constructor(kind, message) {
-    super(message);
-    this.name = 'ExportError';
-    this.kind = kind;
-  }
-}
-
-function waitFor(delayMs, signal) {
+function waitForDelay(delayMs, signal) {
   return new Promise(resolve => {
     const timer = setTimeout(finish, delayMs);
     function finish() {
@@ -50,7 +42,7 @@ async function retryRequest({signal}, sendRequest) {
       if (error.code === 'cancelled' || !error.isUnavailable || attemptNumber === MAX_REQUEST_ATTEMPTS) {
         throw error;
       }
-      await waitFor(RETRY_DELAY_MS, signal);
+      await waitForDelay(RETRY_DELAY_MS, signal);
     }
   }
 }
@@ -77,7 +69,7 @@ async function backUpLogbook(context) {
 async function waitUntilAssembled(context, id) {
   const {client, signal, onProgress} = context;
   for (;;) {
-    await waitFor(POLL_INTERVAL_MS, signal);
+    await waitForDelay(POLL_INTERVAL_MS, signal);
     const evidenceExport = await retryRequest(context, () => getEvidenceExport(client, {id, signal}));
     const {status, fileCount, processedFileCount} = evidenceExport;
     if (status === 'ready') {
@@ -109,12 +101,7 @@ async function downloadParts(context, {id, parts}) {
   return paths;
 }
 
-/**
- * Syncs, sends the summary, waits for the server and downloads the parts into `outputDirectory`.
- * @param {object} context `{services, client, logbook, cycle, today, outputDirectory, signal, onProgress}`.
- * @returns {Promise<{paths: string[], omittedFiles: object[], oversizedParts: object[]}>}
- */
-export async function runEvidenceExport(context) {
+async function runExportSteps(context) {
   const {services, client, logbook, cycle, today, outputDirectory, signal, onProgress} = context;
   await backUpLogbook(context);
 
@@ -139,5 +126,23 @@ export async function runEvidenceExport(context) {
   } finally {
     // This also stops the server's work after Cancel. If it fails, the export expires on the server.
     deleteEvidenceExport(client, id).catch(() => {});
+  }
+}
+
+/**
+ * Syncs, sends the summary, waits for the server and downloads the parts into `outputDirectory`. A failure of the
+ * network or the server rejects with an `ExportError`.
+ * @param {object} context `{services, client, logbook, cycle, today, outputDirectory, signal, onProgress}`.
+ * @returns {Promise<{paths: string[], omittedFiles: object[], oversizedParts: object[]}>}
+ */
+export async function runEvidenceExport(context) {
+  try {
+    return await runExportSteps(context);
+  } catch (error) {
+    if (!(error instanceof ApiError || error instanceof ExportError)) {
+      throw error;
+    }
+    const isOffline = error.code === 'network_error' || !context.logbook.getSyncStatus().isOnline;
+    throw new ExportError(isOffline ? 'offline' : (error.kind ?? 'server'), error.message);
   }
 }

@@ -47,6 +47,13 @@ test('blocked notifications offer the system’s settings', async () => {
   expect(permissions.getSettingsOpenCount()).toBe(1);
 });
 
+test('a permission prompt that fails leaves the way to the system’s settings', async () => {
+  const {permissions} = await openSettings({permission: 'denied'});
+  jest.spyOn(permissions, 'request').mockRejectedValue(new Error('no foreground activity'));
+  await pressButton('Turn on notifications');
+  expect(screen.getByRole('button', {name: 'Open Settings'})).toBeOnTheScreen();
+});
+
 test('the notice goes when the user returns with notifications on', async () => {
   const {permissions} = await openSettings({permission: 'blocked'});
   permissions.setStatus('notifications', 'granted');

@@ -12,7 +12,7 @@ const QUERY_KEY = ['notificationPermission'];
  * `isOff` is false until the first check answers. `requestPermission` shows the system's prompt only while `canAsk`.
  */
 export function useNotificationPermission() {
-  const {permissions} = useServices();
+  const {permissions, crashReporter} = useServices();
   const queryClient = useQueryClient();
   const handleSaveError = useSaveErrorHandler();
   // Android's check answers "denied" both before the first prompt and after a refusal.
@@ -32,7 +32,12 @@ export function useNotificationPermission() {
 
   async function requestPermission() {
     if (canAsk) {
-      queryClient.setQueryData(QUERY_KEY, await permissions.request('notifications'));
+      try {
+        queryClient.setQueryData(QUERY_KEY, await permissions.request('notifications'));
+      } catch (error) {
+        // A prompt that failed still counts as asked, so that Settings offers the system's settings instead.
+        crashReporter.recordError(error);
+      }
       await setHasAsked(true).catch(handleSaveError);
     }
   }

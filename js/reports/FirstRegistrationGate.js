@@ -15,7 +15,7 @@ import {
 import {useToday} from '../services/useToday';
 import {reportStrings} from '../strings/reports';
 import {useLogbook, useUser} from '../sync';
-import {useRegisteredSinceDate} from './useRegisteredSinceDate';
+import {useIsRequirementKnown, useRegisteredSinceDate} from './useRegisteredSinceDate';
 
 const strings = reportStrings.registrationQuestion;
 
@@ -52,20 +52,15 @@ function FirstRegistrationDateForm({title, cycle, onBack, onSave}) {
   );
 }
 
-/**
- * Renders `children` once the required hours of `cycle` are known. Onboarding asks only about the current cycle, so
- * for an earlier one this first asks whether the user was registered throughout. Both answers are saved offline.
- */
+/** Renders `children` once the required hours of `cycle` are known, and until then asks. Both answers are saved offline. */
 export function FirstRegistrationGate({title, cycle, children}) {
-  const user = useUser();
-  const today = useToday();
+  const isRequirementKnown = useIsRequirementKnown(cycle);
   const {updateProfile} = useLogbook();
   const handleSaveError = useSaveErrorHandler();
-  const [registeredSinceDate, setRegisteredSinceDate] = useRegisteredSinceDate();
+  const [, setRegisteredSinceDate] = useRegisteredSinceDate();
   const [isEnteringDate, setIsEnteringDate] = useState(false);
 
-  const isConfirmed = registeredSinceDate !== null && registeredSinceDate <= cycle.startDate;
-  if (today <= cycle.endDate || user.firstRegistrationDate || isConfirmed) {
+  if (isRequirementKnown) {
     return children;
   }
   if (isEnteringDate) {

@@ -1,7 +1,8 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildUser} from '../../test/builders';
-import {flushPromises, renderApp} from '../../test/renderApp';
-import {findShareButton, getPrintedHtml, openReports, press} from '../../test/reportScreens';
+import {renderApp} from '../../test/renderApp';
+import {findShareButton, getPrintedHtml, openReports} from '../../test/reportScreens';
+import {pickDate, pressButton} from '../../test/userActions';
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-11T09:00:00+11:00'), advanceTimers: true}));
 afterEach(() => jest.useRealTimers());
@@ -9,9 +10,9 @@ afterEach(() => jest.useRealTimers());
 const QUESTION = 'Were you registered for all of 2022–2025?';
 
 async function exportEarlierCycle(name = /2022–2025/) {
-  await press('button', /^Cycle: /);
-  await press('radio', name);
-  await press('button', 'Export PDF');
+  await pressButton(/^Cycle: /);
+  await pressButton(name, 'radio');
+  await pressButton('Export PDF');
 }
 
 test('prints no earlier cycle before the question is answered', async () => {
@@ -26,12 +27,12 @@ test('prints no earlier cycle before the question is answered', async () => {
 test('remembers "yes" across a restart', async () => {
   const {services, restartApp} = await openReports({isOnline: false});
   await exportEarlierCycle();
-  await press('button', 'Yes, the whole cycle');
+  await pressButton('Yes, the whole cycle');
   await findShareButton();
   expect(getPrintedHtml(services)).toContain('60 hours were outstanding');
 
   await restartApp();
-  await press('tab', 'Reports');
+  await pressButton('Reports', 'tab');
   await exportEarlierCycle();
 
   expect(await findShareButton()).toBeOnTheScreen();
@@ -48,13 +49,11 @@ test('asks again for a cycle before the confirmed one', async () => {
 test('pro-rates from a later first registration, also offline', async () => {
   const {services, api, setOnline} = await openReports({isOnline: false});
   await exportEarlierCycle();
-  await press('button', 'No, I first registered later');
-  await press('button', /First registration date/);
-  act(() => services.datePicker.confirmDate('2024-06-15'));
-  await flushPromises();
+  await pressButton('No, I first registered later');
+  await pickDate(services, 'First registration date', '2024-06-15');
   expect(screen.getByText('That’s an estimated 30 hours for 2022–2025.')).toBeOnTheScreen();
 
-  await press('button', 'Save and continue');
+  await pressButton('Save and continue');
   await findShareButton();
   await setOnline(true);
 
@@ -67,7 +66,7 @@ test('stays on the question when the answer cannot be saved', async () => {
   await exportEarlierCycle();
   services.storage.setFull(true);
 
-  await press('button', 'Yes, the whole cycle');
+  await pressButton('Yes, the whole cycle');
 
   expect(screen.getByText(/Your phone couldn’t save this/)).toBeOnTheScreen();
   expect(screen.getByText(QUESTION)).toBeOnTheScreen();
@@ -84,7 +83,7 @@ test('needs no question when the first registration date is known', async () => 
 test('also asks when the dashboard opens the preview', async () => {
   await renderApp({user: buildUser({createdAt: '2024-01-01T00:00:00.000Z'})});
 
-  await press('button', 'View its summary');
+  await pressButton('View its summary');
 
   expect(screen.getByText(QUESTION)).toBeOnTheScreen();
 });

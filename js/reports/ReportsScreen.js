@@ -3,7 +3,7 @@ import {Banner, DropdownChip, IconTile, ListCard, ListRow, Screen, SectionHeader
 import {isEligibleForCv} from '../cv/cvActivities';
 import {useCycleProgress} from '../dashboard/useCycleProgress';
 import {useToday} from '../services/useToday';
-import {formatCycleYears} from '../strings/format';
+import {formatCycleYears, formatDateRange} from '../strings/format';
 import {reportStrings as strings} from '../strings/reports';
 import {useActivities, useSyncStatus, useUser} from '../sync';
 import {AuditCheckCard} from './audit/AuditCheckCard';
@@ -27,7 +27,9 @@ export function ReportsScreen({navigation, route}) {
         options={listCycles(today, user.profession).map(option => ({
           value: option.startDate,
           label: formatCycleYears(option),
-          description: strings.cycleOption(option, calculateLoggedHours(activities, option).activityCount),
+          description: hasPulled
+            ? strings.cycleOption(option, calculateLoggedHours(activities, option).activityCount)
+            : formatDateRange(option),
         }))}
         onSelect={cycleStartDate => navigation.setParams({cycleStartDate})}
       />
@@ -36,15 +38,18 @@ export function ReportsScreen({navigation, route}) {
 
   return (
     <Screen header={header}>
-      {!hasPulled && <Banner tone="warning" icon="cloud-download-outline" message={strings.notPulled} />}
       <SummaryCard
-        progress={progress}
+        description={hasPulled ? strings.summaryDescription(progress) : strings.summaryNotPulled}
         evidenceCount={countEvidenceFiles(activities.filter(activity => isActivityInRange(activity, cycle)))}
         onExport={() => navigation.navigate('SummaryPreview', {cycleStartDate: cycle.startDate})}
         onExportWithEvidence={() => navigation.navigate('EvidenceExport', {cycleStartDate: cycle.startDate})}
       />
       <SectionHeader title={strings.auditCheck} />
-      <AuditCheckCard cycle={cycle} progress={progress} />
+      {hasPulled ? (
+        <AuditCheckCard cycle={cycle} progress={progress} />
+      ) : (
+        <Banner tone="warning" icon="cloud-download-outline" message={strings.notPulled} />
+      )}
       <ListCard>
         <ListRow
           leading={<IconTile icon="card-account-details-outline" tone="verified" />}

@@ -1,6 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildActivity, buildEvidence, buildUser} from '../../test/builders';
-import {openReports, press} from '../../test/reportScreens';
+import {openReports} from '../../test/reportScreens';
+import {enterText, pressButton} from '../../test/userActions';
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-11T09:00:00+11:00'), advanceTimers: true}));
 afterEach(() => jest.useRealTimers());
@@ -28,14 +29,46 @@ test('offers only the summary for an empty cycle', async () => {
   expect(screen.queryByRole('button', {name: /Export with/})).toBeNull();
 });
 
-test('shows an earlier cycle when it is chosen', async () => {
-  await openReports({activities: [buildActivity({endDate: '2024-05-01', hours: 3})]});
+describe('an earlier cycle', () => {
+  const REGISTERED_THROUGHOUT = {localValues: {registeredSinceDate: '2022-12-01'}};
 
-  await press('button', 'Cycle: 2025–2028');
-  await press('radio', /2022–2025/);
+  async function openEarlierCycle(options) {
+    await openReports({activities: [buildActivity({endDate: '2024-05-01', hours: 3})], ...options});
+    await pressButton('Cycle: 2025–2028');
+    await pressButton(/2022–2025/, 'radio');
+  }
 
-  expect(screen.getByText('1 activity and 3 hours, laid out for an Ahpra audit.')).toBeOnTheScreen();
-  expect(screen.getByText('57 h short')).toBeOnTheScreen();
+  test('shows its totals', async () => {
+    await openEarlierCycle();
+
+    expect(screen.getByText('1 activity and 3 hours, laid out for an Ahpra audit.')).toBeOnTheScreen();
+  });
+
+  test('is not called short while the first registration is unknown', async () => {
+    await openEarlierCycle();
+
+    expect(screen.queryByText(/short/)).toBeNull();
+  });
+
+  test('leads to the question about first registration', async () => {
+    await openEarlierCycle();
+
+    await pressButton(/Registered for this whole cycle/);
+
+    expect(screen.getByText('Were you registered for all of 2022–2025?')).toBeOnTheScreen();
+  });
+
+  test('counts an activity that is added from its shortfall', async () => {
+    await openEarlierCycle(REGISTERED_THROUGHOUT);
+    await pressButton(/57 h short/);
+
+    await enterText('Title', 'Forgotten course');
+    await enterText('Hours', '2');
+    await pressButton(/^Clinical/, 'radio');
+    await pressButton('Save');
+
+    expect(await screen.findByText('55 h short')).toBeOnTheScreen();
+  });
 });
 
 test('says that 40 clinical and 20 non-clinical hours are 8 short', async () => {
@@ -86,7 +119,7 @@ test('shows the checks that passed', async () => {
 test('opens Courses from the outstanding hours', async () => {
   await openReports({isOnline: false});
 
-  await press('button', /60 h outstanding/);
+  await pressButton(/60 h outstanding/);
 
   expect(screen.getByRole('tab', {name: 'Courses'})).toBeSelected();
 });
@@ -94,7 +127,7 @@ test('opens Courses from the outstanding hours', async () => {
 test('opens the list filtered to the likely duplicates', async () => {
   await openReports({activities: ['CPR', 'CPR', 'Implants'].map(title => buildActivity({title}))});
 
-  await press('button', /2 activities look like duplicates/);
+  await pressButton(/2 activities look like duplicates/);
 
   expect(screen.getAllByText('CPR')).toHaveLength(2);
   expect(screen.queryByText('Implants')).toBeNull();
@@ -102,20 +135,26 @@ test('opens the list filtered to the likely duplicates', async () => {
 
 test('clears a line once its activity is corrected', async () => {
   await openReports({activities: [buildActivity({providerName: ''})]});
-  await press('button', /1 activity has no provider/);
+  await pressButton(/1 activity has no provider/);
 
-  fireEvent.changeText(screen.getByLabelText(/^Provider/), 'Self-directed');
-  await press('button', 'Save');
+  await enterText(/^Provider/, 'Self-directed');
+  await pressButton('Save');
 
   expect(await screen.findByRole('heading', {name: 'Audit check'})).toBeOnTheScreen();
   expect(screen.queryByText('1 activity has no provider')).toBeNull();
 });
 
-test('warns until the first pull has finished', async () => {
+test('shows no figures before the first pull', async () => {
+  await openReports({isOnline: false, hasPulled: false});
+
+  expect(screen.getByText(/Your audit check will show/)).toBeOnTheScreen();
+  expect(screen.queryByText(/h outstanding|No activities in this cycle/)).toBeNull();
+});
+
+test('shows the audit check once the first pull has finished', async () => {
   const {setOnline} = await openReports({isOnline: false, hasPulled: false});
-  expect(screen.getByText(/these figures may be incomplete/)).toBeOnTheScreen();
 
   await setOnline(true);
 
-  expect(screen.queryByText(/these figures may be incomplete/)).toBeNull();
+  expect(screen.getByText('60 h outstanding')).toBeOnTheScreen();
 });

@@ -19,7 +19,7 @@ function PageIllustration() {
   );
 }
 
-export function SummaryCard({progress, evidenceCount, onExport, onExportWithEvidence}) {
+export function SummaryCard({description, evidenceCount, onExport, onExportWithEvidence}) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -30,7 +30,7 @@ export function SummaryCard({progress, evidenceCount, onExport, onExportWithEvid
             {strings.summaryTitle}
           </Text>
           <Text variant="secondary" color="heroTextSecondary">
-            {strings.summaryDescription(progress)}
+            {description}
           </Text>
         </View>
       </View>

@@ -1,17 +1,17 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildActivity, buildEvidence} from '../../test/builders';
 import {flushPromises} from '../../test/renderApp';
-import {findShareButton, getPrintedHtml, openReports, press} from '../../test/reportScreens';
+import {findShareButton, getPrintedHtml, listExportPaths, openReports} from '../../test/reportScreens';
+import {pressButton} from '../../test/userActions';
+import {EXPORT_SYNC_TIMEOUT_MS} from './syncBeforeExport';
 
 const FILE_NAME = 'CPD-summary-2025-2028-DEN0001234567.pdf';
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-11T09:00:00+11:00'), advanceTimers: true}));
 afterEach(() => jest.useRealTimers());
 
-const listExportPaths = services => services.files.listPaths().filter(path => path.startsWith('cache/exports/'));
-
 async function exportPdf() {
-  await press('button', 'Export PDF');
+  await pressButton('Export PDF');
   await findShareButton();
 }
 
@@ -35,7 +35,7 @@ describe('generating', () => {
     const {services} = await openReports();
     const resumeConversions = pauseConversions(services);
 
-    await press('button', 'Export PDF');
+    await pressButton('Export PDF');
     expect(screen.getByRole('progressbar', {name: 'Preparing your PDF…'})).toBeOnTheScreen();
 
     resumeConversions();
@@ -58,11 +58,11 @@ describe('generating', () => {
   test('retries after a failure', async () => {
     const {services} = await openReports();
     services.files.setFull(true);
-    await press('button', 'Export PDF');
+    await pressButton('Export PDF');
     expect(await screen.findByText('Couldn’t create the PDF')).toBeOnTheScreen();
 
     services.files.setFull(false);
-    await press('button', 'Retry');
+    await pressButton('Retry');
 
     expect(await findShareButton()).toBeOnTheScreen();
   });
@@ -72,10 +72,10 @@ describe('generating', () => {
     const recordError = jest.spyOn(services.crashReporter, 'recordError');
     services.pdfGenerator.setError(new Error(`cannot write ${FILE_NAME}`));
 
-    await press('button', 'Export PDF');
+    await pressButton('Export PDF');
     await screen.findByText('Couldn’t create the PDF');
 
-    expect(recordError.mock.calls).toEqual([[new Error('PDF generation failed with Error')]]);
+    expect(recordError.mock.calls).toEqual([[new Error('export failed with Error')]]);
   });
 });
 
@@ -108,10 +108,10 @@ describe('completeness', () => {
   test('stops waiting for a stalled sync', async () => {
     const {api} = await openReports();
     api.setRoute('GET /sync', () => new Promise(() => {}));
-    await press('button', 'Export PDF');
+    await pressButton('Export PDF');
     expect(screen.getByRole('progressbar', {name: 'Preparing your PDF…'})).toBeOnTheScreen();
 
-    await act(() => jest.advanceTimersByTimeAsync(3000));
+    await act(() => jest.advanceTimersByTimeAsync(EXPORT_SYNC_TIMEOUT_MS));
 
     expect(await screen.findByText(/Includes everything on this phone/)).toBeOnTheScreen();
   });
@@ -119,7 +119,7 @@ describe('completeness', () => {
   test('makes no PDF until the first pull has finished', async () => {
     const activities = [buildActivity({title: 'Only on the server'})];
     const {services, setOnline} = await openReports({isOnline: false, hasPulled: false, activities});
-    await press('button', 'Export PDF');
+    await pressButton('Export PDF');
     expect(screen.getByText('Your logbook is still downloading')).toBeOnTheScreen();
     expect(services.pdfGenerator.getCalls()).toEqual([]);
 
@@ -141,7 +141,7 @@ describe('completeness', () => {
     });
     expect(screen.getByText('1 activity couldn’t be backed up. 1 file not yet uploaded.')).toBeOnTheScreen();
 
-    await press('button', 'Review');
+    await pressButton('Review');
 
     expect(screen.getByRole('heading', {name: 'Audit check'})).toBeOnTheScreen();
   });
@@ -175,7 +175,7 @@ describe('preview', () => {
     expect(screen.getByText('Couldn’t show the preview')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Share PDF'})).toBeEnabled();
 
-    await press('button', 'Retry');
+    await pressButton('Retry');
     expect(screen.getByTestId('pdf-view')).toBeOnTheScreen();
   });
 
@@ -196,8 +196,8 @@ describe('preview', () => {
     const {services} = await openPreview();
     services.share.setResult('cancelled');
 
-    await press('button', 'Share PDF');
-    await press('button', 'Share PDF');
+    await pressButton('Share PDF');
+    await pressButton('Share PDF');
 
     expect(screen.queryByText(/Couldn’t/)).toBeNull();
     expect(services.share.getCalls()).toHaveLength(2);
@@ -207,18 +207,57 @@ describe('preview', () => {
     const {services} = await openPreview();
     services.share.setError(new Error('no activity found'));
 
-    await press('button', 'Share PDF');
+    await pressButton('Share PDF');
 
     expect(screen.getByText('Couldn’t open the share sheet. Try again.')).toBeOnTheScreen();
   });
 });
 
 describe('temporary files', () => {
+  async function shareAndClose({shareResult = 'shared'} = {}) {
+    const app = await openPreview();
+    app.services.share.setResult(shareResult);
+    await pressButton('Share PDF');
+    await pressButton('Back');
+    return app;
+  }
+
+  test('outlive the preview once shared, for the receiving app to read', async () => {
+    const {services} = await shareAndClose();
+
+    expect(listExportPaths(services)).toEqual(services.share.getCalls()[0].paths);
+  });
+
+  test('are removed with the preview after a cancelled share', async () => {
+    const {services} = await shareAndClose({shareResult: 'cancelled'});
+
+    expect(listExportPaths(services)).toEqual([]);
+  });
+
+  test('are removed at the launch after a share', async () => {
+    const {services, restartApp} = await shareAndClose();
+
+    await restartApp();
+
+    expect(listExportPaths(services)).toEqual([]);
+  });
+
+  test('are removed at the sign-out after a share', async () => {
+    const {services} = await shareAndClose();
+    await pressButton('Dashboard', 'tab');
+    await pressButton('Settings');
+
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+
+    expect(listExportPaths(services)).toEqual([]);
+  });
+
   test('are removed when the preview closes', async () => {
     const {services} = await openPreview();
     expect(listExportPaths(services)).toHaveLength(1);
 
-    await press('button', 'Back');
+    await pressButton('Back');
 
     await waitFor(() => expect(listExportPaths(services)).toEqual([]));
   });
@@ -227,7 +266,7 @@ describe('temporary files', () => {
     const {services} = await openReports();
     const resumeConversions = pauseConversions(services);
     const remove = jest.spyOn(services.files, 'remove');
-    await press('button', 'Export PDF');
+    await pressButton('Export PDF');
     screen.unmount();
 
     resumeConversions();

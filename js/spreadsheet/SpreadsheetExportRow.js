@@ -1,16 +1,15 @@
 import {useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {ListRow, useSaveErrorHandler, useSnackbar} from '../components';
+import {createExportDirectoryPath} from '../reports/exportDirectory';
 import {useShareFiles} from '../reports/preview/useShareFiles';
-import {createExportDirectoryPath} from '../reports/preview/useTemporaryPdf';
+import {syncBeforeExport} from '../reports/syncBeforeExport';
 import {useServices} from '../services/ServicesContext';
 import {useToday} from '../services/useToday';
 import {spreadsheetStrings as strings} from '../strings/spreadsheet';
 import {useLogbook} from '../sync';
 import {useTheme} from '../theme';
 import {renderActivityCsv} from './activityCsv';
-
-const SYNC_TIMEOUT_MS = 3000;
 
 export function SpreadsheetExportRow() {
   const {colors} = useTheme();
@@ -24,7 +23,7 @@ export function SpreadsheetExportRow() {
 
   /** The file stays until the next launch or sign-out, because the receiving app may read it after the sheet closes. */
   async function exportSpreadsheet() {
-    await logbook.sync({timeoutMs: SYNC_TIMEOUT_MS});
+    await syncBeforeExport(logbook);
     const activities = logbook.getActivities();
     if (!logbook.getSyncStatus().hasPulled) {
       showSnackbar(strings.notPulled);

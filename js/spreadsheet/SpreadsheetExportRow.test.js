@@ -1,17 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {buildActivity} from '../../test/builders';
-import {renderApp} from '../../test/renderApp';
+import {renderSettings} from '../../test/settingsScreens';
 import {pressButton} from '../../test/userActions';
 
 const EXPORT_BUTTON = /Export a spreadsheet/;
 
-async function openSettings(options) {
-  const app = await renderApp({
-    activities: [buildActivity({title: 'Earlier cycle', endDate: '2020-01-01'})],
-    ...options,
-  });
-  await pressButton('Settings');
-  return app;
+function openSettings(options) {
+  return renderSettings({activities: [buildActivity({title: 'Earlier cycle', endDate: '2020-01-01'})], ...options});
 }
 
 function readSharedText({share, files}) {

@@ -49,7 +49,6 @@ export const evidenceExportStrings = {
   exportSummary: 'Export summary only',
   exportAgain: 'Export again',
 
-  parts: partCount => `Ahpra takes files under 10 MB, so this is in ${partCount} parts. Upload them all.`,
   oversized: {
     title: partNumber => `Part ${partNumber} is over 10 MB`,
     message: ({fileName}) =>

@@ -33,6 +33,10 @@ function describeOutstandingHours(progress) {
 
 /** The lines of the audit check, by finding kind. Each takes the finding and `{progress, user}`. */
 const findings = {
+  requirement_unknown: (finding, {progress}) => ({
+    title: 'Registered for this whole cycle?',
+    subtitle: `If so, you needed ${formatHours(progress.requiredHours)}. If not, fewer`,
+  }),
   hours_outstanding: (finding, {progress}) => ({
     title: `${formatHours(progress.effectiveOutstandingHours)} ${hasEnded(progress) ? 'short' : 'outstanding'}${getEstimateSuffix(progress)}`,
     subtitle: describeOutstandingHours(progress),
@@ -105,7 +109,8 @@ export const reportStrings = {
       : `${formatActivityCount(activityCount)} and ${formatCount(totalHours, 'hour')}, laid out for an Ahpra audit.`,
   exportPdf: 'Export PDF',
   exportWithEvidence: fileCount => `Export with ${formatCount(fileCount, 'evidence file')}`,
-  notPulled: 'This phone hasn’t finished downloading your logbook, so these figures may be incomplete.',
+  notPulled: 'This phone hasn’t finished downloading your logbook. Your audit check will show once it has.',
+  summaryNotPulled: 'Your activities and hours, laid out for an Ahpra audit.',
   auditCheck: 'Audit check',
   findings,
   createCv: 'Create CV',
@@ -133,8 +138,7 @@ export const reportStrings = {
   summaryPreview: {
     title: cycle => `CPD summary ${formatCycleYears(cycle)}`,
     notPulledTitle: 'Your logbook is still downloading',
-    notPulledMessage:
-      'A PDF made now could be missing activities. Connect once so this phone has them all. After that, exports work offline.',
+    notPulledMessage: 'A PDF made now could be missing activities. Connect once so this phone has them all.',
     notSynced: lastSyncedAt =>
       `Includes everything on this phone, but no changes made on another since ${formatRecentInstant(lastSyncedAt)}.`,
     syncFindings: syncFindings => syncFindings.map(finding => `${findings[finding.kind](finding).title}.`).join(' '),
@@ -148,6 +152,7 @@ export const reportStrings = {
     displayFailedTitle: 'Couldn’t show the preview',
     displayFailedMessage: 'Try again, or share it to open it in another app.',
     pageNumber: (pageNumber, pageCount) => `Page ${pageNumber} of ${pageCount}`,
+    parts: partCount => `Ahpra takes files under 10 MB, so upload all ${partCount} parts.`,
     part: partNumber => `Part ${partNumber}`,
     share: fileCount => (fileCount === 1 ? 'Share PDF' : `Share ${fileCount} PDFs`),
     shareFailed: 'Couldn’t open the share sheet. Try again.',

@@ -12,7 +12,7 @@ import {createTokenStore} from './tokenStore';
 
 /** Holds the signed-in user's id. It is set only while the keychain holds that user's tokens. */
 export const SESSION_KEY = 'session';
-const EXPORT_DIRECTORY = 'cache/exports';
+export const EXPORT_DIRECTORY = 'cache/exports';
 const TEMPORARY_DIRECTORIES = [EXPORT_DIRECTORY, 'cache/picked'];
 
 /** Keeps tokens out of the keychain until it is known whose they are. */

@@ -4,10 +4,12 @@ import {IconTile, ListCard, ListRow} from '../../components';
 import {useToday} from '../../services/useToday';
 import {reportStrings} from '../../strings/reports';
 import {useActivities, useOrphanedActivities, useUser} from '../../sync';
+import {useIsRequirementKnown} from '../useRegisteredSinceDate';
 import {runAuditCheck} from './auditCheck';
 import {getFindingDestination} from './findingDestination';
 
 const WARNING_ICONS = {
+  requirement_unknown: 'help',
   hours_outstanding: 'progress-clock',
   clinical_shortfall: 'tooth-outline',
   no_evidence: 'paperclip',
@@ -28,9 +30,10 @@ export function AuditCheckCard({cycle, progress}) {
   const activities = useActivities();
   const orphanedActivities = useOrphanedActivities();
   const today = useToday();
+  const isRequirementKnown = useIsRequirementKnown(cycle);
   const findings = useMemo(
-    () => runAuditCheck({activities, orphanedActivities, cycle, progress, user, today}),
-    [activities, orphanedActivities, cycle, progress, user, today],
+    () => runAuditCheck({activities, orphanedActivities, cycle, progress, isRequirementKnown, user, today}),
+    [activities, orphanedActivities, cycle, progress, isRequirementKnown, user, today],
   );
 
   return (

@@ -13,9 +13,12 @@ function createActivityFinding(kind, activities, details) {
   return activities.length > 0 ? {kind, activityIds: activities.map(activity => activity.id), ...details} : null;
 }
 
-function checkHours(progress) {
+function checkHours(progress, isRequirementKnown) {
   if (progress.status === 'not_registered' || progress.status === 'hours_met') {
     return {kind: progress.status, isPassed: true};
+  }
+  if (!isRequirementKnown) {
+    return {kind: 'requirement_unknown'};
   }
   return {
     kind: progress.clinicalShortfallHours >= progress.outstandingHours ? 'clinical_shortfall' : 'hours_outstanding',
@@ -24,7 +27,8 @@ function checkHours(progress) {
 
 function checkEvidence(activities) {
   const withoutEvidence = activities.filter(activity => activity.evidence.length === 0);
-  if (activities.length > 0 && withoutEvidence.length === 0) {
+  const hasFailedUpload = activities.some(({evidence}) => evidence.some(({uploadState}) => uploadState === 'failed'));
+  if (activities.length > 0 && withoutEvidence.length === 0 && !hasFailedUpload) {
     return {kind: 'evidence_complete', isPassed: true};
   }
   return createActivityFinding('no_evidence', withoutEvidence);
@@ -72,10 +76,10 @@ export function checkSyncState({activities, orphanedActivities, cycle}) {
 }
 
 /** @returns {Finding[]} What an auditor could query in `cycle`, followed by the checks that passed. */
-export function runAuditCheck({activities, orphanedActivities, cycle, progress, user, today}) {
+export function runAuditCheck({activities, orphanedActivities, cycle, progress, isRequirementKnown, user, today}) {
   const cycleActivities = activities.filter(activity => isActivityInRange(activity, cycle));
   const findings = [
-    checkHours(progress),
+    checkHours(progress, isRequirementKnown),
     checkEvidence(cycleActivities),
     createActivityFinding(
       'no_provider',

@@ -12,7 +12,7 @@ function buildCompleteActivity(overrides) {
 function listFindings(activities, {profile, orphanedActivities = []} = {}) {
   const user = buildUser({registrationExpiry: '2027-11-30', ...profile});
   const progress = calculateProgress({activities, cycle, user, today});
-  return runAuditCheck({activities, orphanedActivities, cycle, progress, user, today});
+  return runAuditCheck({activities, orphanedActivities, cycle, progress, isRequirementKnown: true, user, today});
 }
 
 const findFinding = (kind, ...args) => listFindings(...args).find(finding => finding.kind === kind);
@@ -55,6 +55,12 @@ test.each([
   ];
 
   expect(findFinding(kind, activities).activityIds).toEqual(['affected']);
+});
+
+test('does not call the evidence ready to send while an upload has failed', () => {
+  const activities = [buildCompleteActivity({evidence: [buildEvidence({uploadState: 'failed'})]})];
+
+  expect(findFinding('evidence_complete', activities)).toBeUndefined();
 });
 
 test('counts the files that are not uploaded, not their activities', () => {

@@ -7,7 +7,12 @@ export function getFindingDestination({kind, activityIds}, {cycle, progress, fil
   switch (kind) {
     case 'hours_outstanding':
     case 'clinical_shortfall':
-      return progress.status === 'ended_short' ? ['ActivityForm'] : ['Courses'];
+      // The form's default date, today, would put the activity in the current cycle.
+      return progress.status === 'ended_short'
+        ? ['ActivityForm', {initialValues: {endDate: cycle.endDate}}]
+        : ['Courses'];
+    case 'requirement_unknown':
+      return ['SummaryPreview', {cycleStartDate}];
     case 'hours_met':
     case 'evidence_complete':
       return ['Activities', {cycleStartDate}];

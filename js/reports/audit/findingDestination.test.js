@@ -3,7 +3,11 @@ import {getFindingDestination} from './findingDestination';
 const cycleStartDate = '2025-12-01';
 
 function getDestination(finding, status = 'in_progress') {
-  return getFindingDestination(finding, {cycle: {startDate: cycleStartDate}, progress: {status}, filterLabel: 'Label'});
+  return getFindingDestination(finding, {
+    cycle: {startDate: cycleStartDate, endDate: '2028-11-30'},
+    progress: {status},
+    filterLabel: 'Label',
+  });
 }
 
 test.each([
@@ -23,6 +27,9 @@ test.each([
   expect(getDestination(finding)).toEqual(expectedDestination);
 });
 
-test('offers to log an activity when it is too late for a course', () => {
-  expect(getDestination({kind: 'hours_outstanding'}, 'ended_short')).toEqual(['ActivityForm']);
+test('offers to log an activity in that cycle when it is too late for a course', () => {
+  expect(getDestination({kind: 'hours_outstanding'}, 'ended_short')).toEqual([
+    'ActivityForm',
+    {initialValues: {endDate: '2028-11-30'}},
+  ]);
 });

@@ -3,28 +3,30 @@ import {commonStrings} from '../../strings/common';
 import {reportStrings} from '../../strings/reports';
 import {PdfPreview} from './PdfPreview';
 import {PdfProgress} from './PdfProgress';
-import {useTemporaryPdf} from './useTemporaryPdf';
+import {useExportTask} from './useExportTask';
 
 const strings = reportStrings.preview;
 
 /**
  * The screen for a PDF made on the phone: generating, failed, then the preview.
- * See `useTemporaryPdf` for `createFile`. `getNotices(file)` returns the banners for its result.
+ * `createFile(services, outputDirectory)` resolves to `{path}`, and `getNotices` returns the banners for that result.
  */
 export function GeneratedPdfPreview({title, createFile, getNotices}) {
-  const {status, file, retry} = useTemporaryPdf(createFile);
+  const {status, result, restart, keepFiles} = useExportTask(({services, outputDirectory}) =>
+    createFile(services, outputDirectory),
+  );
 
-  if (status === 'generating') {
+  if (status === 'running') {
     return <PdfProgress title={title} message={strings.generating} />;
   }
   if (status === 'failed') {
     return (
       <Screen header={<Header title={title} />}>
         <EmptyState icon="file-alert-outline" tone="error" title={strings.failedTitle} message={strings.failedMessage}>
-          <Button label={commonStrings.retry} onPress={retry} />
+          <Button label={commonStrings.retry} onPress={restart} />
         </EmptyState>
       </Screen>
     );
   }
-  return <PdfPreview title={title} paths={[file.path]} notices={getNotices?.(file)} />;
+  return <PdfPreview title={title} paths={[result.path]} notices={getNotices(result)} onShared={keepFiles} />;
 }

@@ -1,31 +1,38 @@
 import {useState} from 'react';
-import {Platform, ScrollView, StyleSheet} from 'react-native';
+import {Platform, ScrollView, View} from 'react-native';
 import {Button, Chip, Header, Screen, Text} from '../../components';
 import {reportStrings} from '../../strings/reports';
-import {spacing} from '../../theme';
+import {createStylesHook, spacing} from '../../theme';
 import {PdfPages} from './PdfPages';
 import {useShareFiles} from './useShareFiles';
 
 const strings = reportStrings.preview;
 
 function PartSelector({paths, selectedIndex, onSelect}) {
+  const styles = useStyles();
   return (
-    <ScrollView horizontal role="radiogroup" style={styles.unstretched} contentContainerStyle={styles.parts}>
-      {paths.map((path, index) => (
-        <Chip
-          key={path}
-          role="radio"
-          label={strings.part(index + 1)}
-          isSelected={index === selectedIndex}
-          onPress={() => onSelect(index)}
-        />
-      ))}
-    </ScrollView>
+    <View style={styles.parts}>
+      <Text variant="caption" color="textSecondary" style={styles.partsNote}>
+        {strings.parts(paths.length)}
+      </Text>
+      <ScrollView horizontal role="radiogroup" contentContainerStyle={styles.chips}>
+        {paths.map((path, index) => (
+          <Chip
+            key={path}
+            role="radio"
+            label={strings.part(index + 1)}
+            isSelected={index === selectedIndex}
+            onPress={() => onSelect(index)}
+          />
+        ))}
+      </ScrollView>
+    </View>
   );
 }
 
 /** The screen that previews the PDFs at `paths` and shares them together. `notices` are banners shown above them. */
-export function PdfPreview({title, paths, notices = []}) {
+export function PdfPreview({title, paths, notices = [], onShared}) {
+  const styles = useStyles();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const {shareFiles, isSharing} = useShareFiles();
   const selectedPath = paths[selectedIndex];
@@ -39,7 +46,7 @@ export function PdfPreview({title, paths, notices = []}) {
         label={strings.share(paths.length)}
         icon={Platform.OS === 'ios' ? 'export-variant' : 'share-variant-outline'}
         isBusy={isSharing}
-        onPress={() => shareFiles({paths, mimeType: 'application/pdf', title})}
+        onPress={() => shareFiles({paths, mimeType: 'application/pdf', title}, onShared)}
       />
     </>
   );
@@ -47,7 +54,7 @@ export function PdfPreview({title, paths, notices = []}) {
   return (
     <Screen header={<Header title={title} />} footer={footer} isScrollable={false}>
       {notices.length > 0 && (
-        <ScrollView style={[styles.unstretched, styles.noticeArea]} contentContainerStyle={styles.notices}>
+        <ScrollView persistentScrollbar style={styles.noticeArea} contentContainerStyle={styles.notices}>
           {notices}
         </ScrollView>
       )}
@@ -57,9 +64,11 @@ export function PdfPreview({title, paths, notices = []}) {
   );
 }
 
-const styles = StyleSheet.create({
-  unstretched: {flexGrow: 0, flexShrink: 0},
-  noticeArea: {maxHeight: '45%'},
+const useStyles = createStylesHook(({colors}) => ({
+  // The border marks the edge that further notices scroll under.
+  noticeArea: {flexGrow: 0, flexShrink: 0, maxHeight: '40%', borderBottomWidth: 1, borderColor: colors.divider},
   notices: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
-  parts: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
-});
+  parts: {paddingTop: spacing.sm},
+  partsNote: {paddingHorizontal: spacing.lg},
+  chips: {gap: spacing.sm, paddingHorizontal: spacing.lg},
+}));

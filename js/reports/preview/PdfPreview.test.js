@@ -1,7 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {render, screen} from '@testing-library/react-native';
 import {createFakeServices} from '../../../test/fakes';
-import {press} from '../../../test/reportScreens';
+import {pressButton} from '../../../test/userActions';
 import {ServicesContext} from '../../services/ServicesContext';
 import {PdfPreview} from './PdfPreview';
 
@@ -23,16 +23,22 @@ function renderParts() {
 test('shows the selected part', async () => {
   const {pdfViewer} = renderParts();
 
-  await press('radio', 'Part 2');
+  await pressButton('Part 2', 'radio');
 
   expect(pdfViewer.getProps().path).toBe(PATHS[1]);
   expect(screen.getByRole('radio', {name: 'Part 2'})).toBeChecked();
 });
 
+test('says to upload every part', () => {
+  renderParts();
+
+  expect(screen.getByText(/upload all 2 parts/)).toBeOnTheScreen();
+});
+
 test('shares all parts together', async () => {
   const {share} = renderParts();
 
-  await press('button', 'Share 2 PDFs');
+  await pressButton('Share 2 PDFs');
 
   expect(share.getCalls()).toMatchObject([{paths: PATHS}]);
 });

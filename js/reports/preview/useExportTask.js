@@ -1,44 +1,60 @@
-import {useEffect, useEffectEvent, useState} from 'react';
-import uuid from 'react-native-uuid';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useServices} from '../../services/ServicesContext';
+import {createExportDirectoryPath} from '../exportDirectory';
+import {ExportError} from '../ExportError';
 
-const GENERATING = {status: 'generating'};
-
-/** Returns a new directory path under the one that sign-out clears. */
-export function createExportDirectoryPath() {
-  return `cache/exports/${uuid.v4()}`;
-}
+const INITIAL_STATE = {status: 'running'};
 
 /**
- * Runs `createFile(services, outputDirectory)` on mount and on `retry`, and removes that directory on unmount.
- * A later render does not run it again, so the file cannot change while it is read or shared.
- * @returns {{status: 'generating' | 'failed' | 'ready', file?: {path: string}, retry: () => void}}
+ * Runs `runTask({services, outputDirectory, signal, onProgress})` on mount and on `restart`. A later render does not
+ * run it again, so a file cannot change while it is read or shared. `status` is 'running' (with the latest `progress`),
+ * 'failed' (with `error`) or 'ready' (with `result`).
+ *
+ * Unmounting aborts `signal` and removes `outputDirectory`, unless `keepFiles()` was called. Call it after a share,
+ * because the receiving app may read the files later; the next launch or sign-out then removes them.
  */
-export function useTemporaryPdf(createFile) {
+export function useExportTask(runTask) {
   const services = useServices();
   const [attemptNumber, setAttemptNumber] = useState(1);
-  const [state, setState] = useState(GENERATING);
+  const [state, setState] = useState(INITIAL_STATE);
+  const areFilesKeptRef = useRef(false);
 
-  const createCurrentFile = useEffectEvent(outputDirectory => createFile(services, outputDirectory));
+  const runAttempt = useEffectEvent(async (outputDirectory, signal) => {
+    const updateState = nextState => signal.aborted || setState(nextState);
+    const onProgress = progress => updateState({status: 'running', progress});
+    try {
+      updateState({status: 'ready', result: await runTask({services, outputDirectory, signal, onProgress})});
+    } catch (error) {
+      if (!(error instanceof ExportError || signal.aborted)) {
+        // error.message may quote the file name, which contains the registration number.
+        services.crashReporter.recordError(new Error(`export failed with ${error.code ?? error.name}`));
+      }
+      updateState({status: 'failed', error});
+    }
+  });
 
   useEffect(() => {
+    const controller = new AbortController();
     const outputDirectory = createExportDirectoryPath();
-    let isCurrent = true;
-    setState(GENERATING);
-    const generation = createCurrentFile(outputDirectory).then(
-      file => isCurrent && setState({status: 'ready', file}),
-      error => {
-        // error.message may quote the file name, which contains the registration number.
-        services.crashReporter.recordError(new Error(`PDF generation failed with ${error.code ?? error.name}`));
-        return isCurrent && setState({status: 'failed'});
-      },
-    );
+    areFilesKeptRef.current = false;
+    const completion = runAttempt(outputDirectory, controller.signal);
     return () => {
-      isCurrent = false;
-      // A conversion cannot be cancelled, and would recreate a directory removed before it ends.
-      generation.then(() => services.files.remove(outputDirectory)).catch(services.crashReporter.recordError);
+      controller.abort();
+      if (!areFilesKeptRef.current) {
+        // A conversion cannot be cancelled, and would recreate a directory removed before it ends.
+        completion.then(() => services.files.remove(outputDirectory)).catch(services.crashReporter.recordError);
+      }
     };
   }, [services, attemptNumber]);
 
-  return {...state, retry: () => setAttemptNumber(attemptNumber + 1)};
+  function restart() {
+    setState(INITIAL_STATE);
+    setAttemptNumber(attemptNumber + 1);
+  }
+
+  function keepFiles() {
+    areFilesKeptRef.current = true;
+  }
+
+  return {...state, restart, keepFiles};
 }

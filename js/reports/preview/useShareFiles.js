@@ -3,7 +3,7 @@ import {useSnackbar} from '../../components';
 import {useServices} from '../../services/ServicesContext';
 import {reportStrings} from '../../strings/reports';
 
-/** Opens one share sheet at a time. A cancelled share is not an error, and shows nothing. */
+/** Opens one share sheet at a time. A cancelled share shows nothing and does not call `onShared`. */
 export function useShareFiles() {
   const {share} = useServices();
   const showSnackbar = useSnackbar();
@@ -11,14 +11,16 @@ export function useShareFiles() {
   // Two taps can arrive before the render that disables the button.
   const isSharingRef = useRef(false);
 
-  const shareFiles = async options => {
+  const shareFiles = async (options, onShared) => {
     if (isSharingRef.current) {
       return;
     }
     isSharingRef.current = true;
     setIsSharing(true);
     try {
-      await share.shareFiles(options);
+      if ((await share.shareFiles(options)) === 'shared') {
+        onShared?.();
+      }
     } catch {
       showSnackbar(reportStrings.preview.shareFailed);
     } finally {

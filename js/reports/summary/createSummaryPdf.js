@@ -24,10 +24,7 @@ async function checkFirstRowOverflow(services, report, path) {
   return document.getPageCount() > 1;
 }
 
-/**
- * Writes the summary PDF of `report` into `outputDirectory`.
- * @returns {Promise<{path: string, activityIds: string[]}>} `activityIds[0]` is the activity numbered 1.
- */
+/** Writes the summary PDF of `report` into `outputDirectory`, and resolves to its `{path}`. */
 export async function createSummaryPdf(services, report, outputDirectory) {
   const path = `${outputDirectory}/${getSummaryFileName(report)}`;
   const isTableOnNewPage = await checkFirstRowOverflow(services, report, path);
@@ -39,5 +36,5 @@ export async function createSummaryPdf(services, report, outputDirectory) {
     footerText: summaryStrings.footer(report),
     columns: SUMMARY_COLUMNS,
   });
-  return {path, activityIds: report.rows.map(row => row.id)};
+  return {path};
 }

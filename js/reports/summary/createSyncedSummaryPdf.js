@@ -1,10 +1,9 @@
+import {syncBeforeExport} from '../syncBeforeExport';
 import {createSummaryPdf} from './createSummaryPdf';
 import {buildSummaryReport} from './summaryReport';
 
-const SYNC_TIMEOUT_MS = 3000;
-
 /**
- * Writes the summary of `cycle` as it stands after a sync, or after `SYNC_TIMEOUT_MS` without one.
+ * Writes the summary of `cycle` as it stands after `syncBeforeExport`.
  * A sync rarely changes the report, so printing starts at once and is repeated only when it did.
  * @returns {Promise<{path: string, staleSince: string | null}>} `staleSince` is the last sync's time if this one failed.
  */
@@ -13,7 +12,7 @@ export async function createSyncedSummaryPdf(services, {logbook, cycle, today}, 
     buildSummaryReport({activities: logbook.getActivities(), user: logbook.getUser(), cycle, today});
   const localReport = buildReport();
   const [isSynced, localFile] = await Promise.all([
-    logbook.sync({timeoutMs: SYNC_TIMEOUT_MS}),
+    syncBeforeExport(logbook),
     createSummaryPdf(services, localReport, outputDirectory),
   ]);
   const staleSince = isSynced ? null : logbook.getSyncStatus().lastSyncedAt;
