@@ -1,6 +1,6 @@
-const {buildPdfFile, expect, expectAccessible, readPdf, test} = require('./fixtures');
-
-const clickButton = (page, name) => page.getByRole('button', {name}).click();
+const {buildPdfFile, expect, expectAccessible, test} = require('./fixtures');
+const {pressButton} = require('./support/activityScreens');
+const {openCvEditor, sharePdf} = require('./support/reportScreens');
 
 test('a CV written offline prints what was chosen, and reaches the server later', async ({page, phone, api}) => {
   const files = [await buildPdfFile()];
@@ -13,23 +13,22 @@ test('a CV written offline prints what was chosen, and reaches the server later'
       {title: 'Journal reading', endDate: '2026-01-05'},
     ],
   });
-  await phone.openApp({user, state: {isOffline: true}});
-  await page.getByRole('tab', {name: 'Reports'}).click();
-  await clickButton(page, /Create CV/);
+  await openCvEditor({page, phone}, {user, state: {isOffline: true}});
 
-  await clickButton(page, 'Add a qualification');
+  await pressButton(page, 'Add a qualification');
   await page.getByRole('textbox', {name: 'Qualification'}).fill('BDS, University of Adelaide, 2016');
-  await clickButton(page, 'Save');
-  await clickButton(page, 'Choose activities');
-  await clickButton(page, 'Select all');
+  await expectAccessible(page);
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Choose activities');
+  await pressButton(page, 'Select all');
   await page.getByRole('checkbox', {name: /Practice finance/}).click();
   await expectAccessible(page);
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await page.getByRole('textbox', {name: 'Professional summary'}).fill('Ten years in general practice.');
-  await clickButton(page, 'Preview CV');
+  await expectAccessible(page);
+  await pressButton(page, 'Preview CV');
   await expect(page.getByText('Page 1 of 1')).toBeVisible();
-  const {name, buffer} = await phone.getSharedFile(() => clickButton(page, 'Share PDF'));
-  const {text} = await readPdf(buffer);
+  const {name, text} = await sharePdf({page, phone});
 
   expect(name).toBe('CV-Dr-Mia-Nguyen.pdf');
   expect(text).toMatch(/Dr Mia Nguyễn General dentist.*DEN0001234567/);

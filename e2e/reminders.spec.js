@@ -1,5 +1,6 @@
 const {addDays, getCycleForDate} = require('cpd-rules');
-const {expect, getDate, test} = require('./fixtures');
+const {expect, expectAccessible, getDate, test} = require('./fixtures');
+const {pressButton} = require('./support/activityScreens');
 
 const cycle = getCycleForDate(getDate());
 const REMINDER_KEY = `shortfall:${cycle.endDate}:90`;
@@ -54,4 +55,21 @@ test('tapping a course reminder opens the course from a cold start', async ({pag
 
   await expect(page.getByRole('heading', {name: 'Suturing workshop'})).toBeVisible();
   await expect(page.getByText('About this course')).toBeVisible();
+});
+
+test('with notifications blocked, the reminder is a banner that Settings can turn off', async ({page, phone, api}) => {
+  await setReminderDayTime(phone, '15:00');
+  await phone.openApp({
+    user: await api.createUser({activities: [{hours: 10}]}),
+    permissions: {notifications: 'blocked'},
+  });
+  await expect(page.getByText('50 hours outstanding')).toBeVisible();
+  await expectAccessible(page);
+
+  await pressButton(page, 'Settings');
+  await expectAccessible(page);
+  await page.getByRole('switch', {name: /Hours outstanding/}).click();
+  await pressButton(page, 'Back');
+
+  await expect(page.getByText('50 hours outstanding')).toBeHidden();
 });

@@ -1,4 +1,5 @@
 const {expect, test} = require('./fixtures');
+const {pressButton} = require('./support/activityScreens');
 
 test('Settings shares every cycle as UTF-8 CSV, with a formula kept as text', async ({page, phone, api}) => {
   const activities = [
@@ -6,9 +7,9 @@ test('Settings shares every cycle as UTF-8 CSV, with a formula kept as text', as
     {title: 'Điều trị nội nha', endDate: '2024-08-02'},
   ];
   await phone.openApp({user: await api.createUser({activities})});
-  await page.getByRole('button', {name: 'Settings'}).click();
+  await pressButton(page, 'Settings');
 
-  const {name, buffer} = await phone.getSharedFile(() => page.getByRole('button', {name: /spreadsheet/}).click());
+  const {name, buffer} = await phone.getSharedFile(() => pressButton(page, /spreadsheet/));
 
   expect(name).toMatch(/^CPD-activities-.+\.csv$/);
   expect([...buffer.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);

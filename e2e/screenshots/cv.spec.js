@@ -1,24 +1,18 @@
 const {SAMPLE_CV_PROFILE, buildCvActivities} = require('../support/sampleCv');
+const {pressButton} = require('../support/activityScreens');
+const {openCvEditor} = require('../support/reportScreens');
 const {buildPdfFile, expect, expectAccessible, test} = require('./fixtures');
-
-const clickButton = (page, name) => page.getByRole('button', {name}).click();
-
-async function openCvEditor({page, phone}, options) {
-  await phone.openApp(options);
-  await page.getByRole('tab', {name: 'Reports'}).click();
-  await clickButton(page, /Create CV/);
-}
 
 test('an empty CV', async ({page, phone, api, capture}) => {
   await openCvEditor({page, phone}, {user: await api.createUser()});
   await expect(page.getByText('Nothing to list yet')).toBeVisible();
   await capture('empty');
 
-  await clickButton(page, 'Add a qualification');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Add a qualification');
+  await pressButton(page, 'Save');
   await expect(page.getByText('Enter the qualification.')).toBeVisible();
   await capture('qualification-error');
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
 
   await page.getByRole('textbox', {name: 'Professional summary'}).fill('Experienced dentist. '.repeat(200));
   await expect(page.getByText(/4,000 characters or fewer/)).toBeVisible();
@@ -43,27 +37,27 @@ test('a filled CV', async ({page, phone, api, capture}) => {
   await capture('none-chosen', {scrollTo: page.getByRole('button', {name: 'Choose activities'})});
   await expectAccessible(page);
 
-  await clickButton(page, 'Reorder');
+  await pressButton(page, 'Reorder');
   await capture('reorder', {scrollTo: page.getByRole('button', {name: /Move up: Bachelor/})});
-  await clickButton(page, 'Done');
-  await clickButton(page, /Bachelor of Dental Surgery/);
+  await pressButton(page, 'Done');
+  await pressButton(page, /Bachelor of Dental Surgery/);
   await capture('qualification');
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
 
-  await clickButton(page, 'Preview CV');
+  await pressButton(page, 'Preview CV');
   await expect(page.getByText('Page 1 of 1')).toBeVisible();
   await capture('preview-without-activities');
-  await clickButton(page, 'Choose activities');
-  await clickButton(page, 'Select all');
+  await pressButton(page, 'Choose activities');
+  await pressButton(page, 'Select all');
   await page.getByRole('checkbox', {name: /Restorative dentistry congress/}).click();
   await capture('choose');
   await expectAccessible(page);
   await page.getByRole('searchbox').fill('implants');
   await capture('no-results');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await capture('chosen', {scrollTo: page.getByText('2025', {exact: true})});
 
-  await clickButton(page, 'Preview CV');
+  await pressButton(page, 'Preview CV');
   await expect(page.getByText('Page 1 of 1')).toBeVisible();
   await capture('preview');
 });

@@ -1,10 +1,12 @@
 const {buildCertificatePdf, buildProgramPhoto} = require('../support/evidenceFiles');
-const {test, expect} = require('./fixtures');
+const {pressButton} = require('../support/activityScreens');
+const {openReports} = require('../support/reportScreens');
+const {expect, expectAccessible, test} = require('./fixtures');
 
 const POLL_URL = '**/api/evidence-exports/*';
 const EXPORT_TIMEOUT = {timeout: 90000};
 
-async function openReports({page, phone, api}) {
+async function openEvidencedReports({page, phone, api}) {
   const activities = [
     {title: 'Medical emergencies in the dental chair', files: [await buildCertificatePdf()]},
     {
@@ -13,13 +15,12 @@ async function openReports({page, phone, api}) {
     },
   ];
   const user = await api.createUser({activities});
-  await phone.openApp({user});
-  await page.getByRole('tab', {name: 'Reports'}).click();
+  await openReports({page, phone}, {user});
   return user.activities.flatMap(activity => activity.evidence);
 }
 
 function startExport(page) {
-  return page.getByRole('button', {name: /^Export with/}).click();
+  return pressButton(page, /^Export with/);
 }
 
 /** Replaces fields of the server's answer to each poll with `getChanges(answer)`. */
@@ -34,7 +35,7 @@ function changePolls(page, getChanges) {
 }
 
 test('progress, failure and offline', async ({page, phone, api, capture}) => {
-  await openReports({page, phone, api});
+  await openEvidencedReports({page, phone, api});
   let status = 'running';
   await changePolls(page, () => ({status, processedFileCount: 11, fileCount: 31}));
   await startExport(page);
@@ -46,20 +47,20 @@ test('progress, failure and offline', async ({page, phone, api, capture}) => {
   await capture('failed');
 
   await phone.goOffline();
-  await page.getByRole('button', {name: 'Retry'}).click();
+  await pressButton(page, 'Retry');
   await expect(page.getByText('This export needs a connection')).toBeVisible();
   await capture('offline');
 });
 
 test('one PDF', async ({page, phone, api, capture}) => {
-  await openReports({page, phone, api});
+  await openEvidencedReports({page, phone, api});
   await startExport(page);
   await expect(page.getByText('Page 1 of 6')).toBeVisible(EXPORT_TIMEOUT);
   await capture('preview');
 });
 
 test('parts with problems', async ({page, phone, api, capture}) => {
-  const evidence = await openReports({page, phone, api});
+  const evidence = await openEvidencedReports({page, phone, api});
   await changePolls(page, ({parts}) => ({
     parts: [1, 2, 3].map(partNumber => ({
       fileName: parts[0]?.fileName.replace('.pdf', `-part-${partNumber}-of-3.pdf`),
@@ -74,7 +75,9 @@ test('parts with problems', async ({page, phone, api, capture}) => {
   await startExport(page);
   await expect(page.getByText('Page 1 of 6')).toBeVisible(EXPORT_TIMEOUT);
   await capture('parts');
+  await expectAccessible(page);
 
-  await page.getByRole('button', {name: 'See why'}).click();
+  await pressButton(page, 'See why');
   await capture('omitted-files');
+  await expectAccessible(page);
 });

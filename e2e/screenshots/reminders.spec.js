@@ -1,15 +1,15 @@
 const {addDays, getCycleForDate} = require('cpd-rules');
+const {pressButton} = require('../support/activityScreens');
 const {expect, expectAccessible, getDate, test} = require('./fixtures');
 
 const cycle = getCycleForDate(getDate());
-const clickButton = (page, name) => page.getByRole('button', {name, exact: true}).click();
 
 test('the invitation and the banner for a booked course', async ({page, phone, api, capture}) => {
   const user = await api.createUser({activities: [{hours: 10}]});
   await phone.openApp({user});
   await capture('invitation', {scrollTo: page.getByRole('button', {name: 'Not now'})});
   await expectAccessible(page);
-  await clickButton(page, 'Not now');
+  await pressButton(page, 'Not now');
 
   const course = await api.request('POST', '/dev/courses', {
     data: {offsetHours: [20, 27], title: 'Surgical extractions'},
@@ -30,7 +30,7 @@ test('the banners 30 days before the cycle ends', async ({page, phone, api, capt
 
 test('the settings in each permission state', async ({page, phone, api, capture}) => {
   await phone.openApp({user: await api.createUser()});
-  await clickButton(page, 'Settings');
+  await pressButton(page, 'Settings');
   await expect(page.getByRole('button', {name: 'Turn on notifications'})).toBeVisible();
   await capture('settings-not-asked');
 
@@ -43,7 +43,7 @@ test('the settings in each permission state', async ({page, phone, api, capture}
   await capture('settings');
   await expectAccessible(page);
 
-  await page.getByRole('button', {name: /Export a spreadsheet/}).click();
+  await pressButton(page, /Export a spreadsheet/);
   await expect(page.getByText('You have no activities to export yet.')).toBeVisible();
   await capture('spreadsheet-empty', {scrollTo: page.getByText('Export a spreadsheet')});
 });
@@ -51,7 +51,7 @@ test('the settings in each permission state', async ({page, phone, api, capture}
 test('the settings before the first pull', async ({page, phone, api, capture}) => {
   const permissions = {notifications: 'granted'};
   await phone.openApp({user: await api.createUser(), permissions, isSynced: false, state: {isOffline: true}});
-  await clickButton(page, 'Settings');
+  await pressButton(page, 'Settings');
   await expect(page.getByText(/Your reminder settings will show/)).toBeVisible();
   await capture('settings-not-pulled');
 });

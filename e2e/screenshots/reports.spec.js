@@ -1,17 +1,14 @@
+const {pressButton} = require('../support/activityScreens');
+const {openReports, selectCycle} = require('../support/reportScreens');
 const {buildPdfFile, expect, expectAccessible, getDate, test} = require('./fixtures');
 
-async function openReports({page, phone, api}, userOptions) {
-  await phone.openApp({user: await api.createUser(userOptions)});
-  await page.getByRole('tab', {name: 'Reports'}).click();
-  await expect(page.getByText('Audit check')).toBeVisible();
-  await expect(page.getByText(/figures may be incomplete/)).toBeHidden();
+async function openUserReports({page, phone, api}, userOptions) {
+  await openReports({page, phone}, {user: await api.createUser(userOptions)});
 }
-
-const clickButton = (page, name) => page.getByRole('button', {name}).click();
 
 test('reports and the summary preview', async ({page, phone, api, capture}) => {
   const files = [await buildPdfFile()];
-  await openReports(
+  await openUserReports(
     {page, phone, api},
     {
       activities: [
@@ -28,25 +25,25 @@ test('reports and the summary preview', async ({page, phone, api, capture}) => {
   let releasePrinter;
   const printerReleased = new Promise(resolve => (releasePrinter = resolve));
   await page.route('**/print-pdf', route => printerReleased.then(() => route.fulfill({body: 'not a PDF'})), {times: 1});
-  await clickButton(page, 'Export PDF');
+  await pressButton(page, 'Export PDF');
   await expect(page.getByText('Preparing your PDF…')).toBeVisible();
   await capture('generating');
   releasePrinter();
   await expect(page.getByText('Couldn’t create the PDF')).toBeVisible();
   await capture('failed');
-  await clickButton(page, 'Retry');
+  await pressButton(page, 'Retry');
   await expect(page.getByText('Page 1 of 1')).toBeVisible();
   await capture('preview');
 
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await phone.goOffline();
-  await clickButton(page, 'Export PDF');
+  await pressButton(page, 'Export PDF');
   await expect(page.getByText('Page 1 of 1')).toBeVisible();
   await capture('preview-offline');
 });
 
 test('an audit check with problems', async ({page, phone, api, capture}) => {
-  await openReports(
+  await openUserReports(
     {page, phone, api},
     {
       profile: {firstRegistrationDate: getDate(), registrationExpiry: getDate(-1)},
@@ -61,27 +58,39 @@ test('an audit check with problems', async ({page, phone, api, capture}) => {
 });
 
 test('the question before exporting an earlier cycle', async ({page, phone, api, capture}) => {
-  await openReports({page, phone, api});
+  await openUserReports({page, phone, api});
   await capture('empty');
-  await clickButton(page, /^Cycle: /);
+  await pressButton(page, /^Cycle: /);
   await capture('cycles');
   await page.getByRole('radio', {name: /2022–2025/}).click();
-  await clickButton(page, 'Export PDF');
+  await capture('earlier-cycle');
+  await pressButton(page, 'Export PDF');
   await expect(page.getByText('Were you registered for all of 2022–2025?')).toBeVisible();
   await capture('question');
-  await clickButton(page, 'No, I first registered later');
-  await clickButton(page, /First registration date/);
+  await pressButton(page, 'No, I first registered later');
+  await pressButton(page, /First registration date/);
   await phone.pickDate('2024-06-15');
   await capture('question-date');
   await expectAccessible(page);
 });
 
+test('hours met, and a cycle that ended short', async ({page, phone, api, capture}) => {
+  const files = [await buildPdfFile()];
+  const activities = [
+    ...['Implant residency', 'Restorative congress', 'Oral surgery'].map(title => ({title, hours: 21, files})),
+    {title: 'Orthodontics for general practice', hours: 20, endDate: '2024-08-02', files},
+  ];
+  await openUserReports({page, phone, api}, {profile: {firstRegistrationDate: '2015-01-12'}, activities});
+  await capture('hours-met');
+  await selectCycle(page, '2022–2025');
+  await capture('ended-short');
+});
+
 test('a phone before its first pull', async ({page, phone, api, capture}) => {
   await page.route('**/api/sync*', route => route.abort());
-  await phone.openApp({user: await api.createUser(), isSynced: false});
-  await page.getByRole('tab', {name: 'Reports'}).click();
+  await openReports({page, phone}, {user: await api.createUser(), isSynced: false});
   await capture('not-pulled');
-  await clickButton(page, 'Export PDF');
+  await pressButton(page, 'Export PDF');
   await expect(page.getByText('Your logbook is still downloading')).toBeVisible();
   await capture('preview-not-pulled');
 });
