@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildActivity, buildEvidence} from '../../test/builders';
-import {failWithNetworkError, replyError} from '../../test/fakeApi';
+import {failWithNetworkError, replyError, waitForever} from '../../test/fakeApi';
 import {findShareButton, listExportPaths, openReports} from '../../test/reportScreens';
 import {pressButton} from '../../test/userActions';
 import {flushPromises} from '../../test/renderApp';
@@ -14,7 +14,6 @@ const UPLOAD_ROUTE = 'POST /activities/:id/evidence';
 
 const certificate = buildEvidence({fileName: 'Certificate.pdf'});
 const course = buildActivity({title: 'Rotary endodontics', endDate: '2026-12-04', evidence: [certificate]});
-const never = () => new Promise(() => {});
 
 beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-11T01:00:00Z'), advanceTimers: true}));
 afterEach(() => jest.useRealTimers());
@@ -128,7 +127,7 @@ describe('the progress', () => {
       {[POLL_ROUTE]: replyWithExport({status: 'running', processedFileCount: 11, fileCount: 31})},
     ],
     ['Numbering the pages', {[POLL_ROUTE]: replyWithExport({status: 'running'})}],
-    ['Downloading your PDF', {[PART_ROUTE]: never}],
+    ['Downloading your PDF', {[PART_ROUTE]: waitForever}],
   ])('says “%s”', async (message, routes) => {
     await startExport({routes});
 
@@ -140,7 +139,7 @@ describe('the progress', () => {
 
     await startExport({
       activities: [buildActivity({endDate: '2026-12-04', evidence})],
-      routes: {[UPLOAD_ROUTE]: never},
+      routes: {[UPLOAD_ROUTE]: waitForever},
     });
 
     expect(screen.getByRole('progressbar', {name: 'Uploading file 1 of 2'})).toBeOnTheScreen();
@@ -149,7 +148,7 @@ describe('the progress', () => {
 
 describe('Cancel', () => {
   it('deletes the export on the server, even before its creation was answered', async () => {
-    const {api} = await startExport({routes: {[CREATE_ROUTE]: never}});
+    const {api} = await startExport({routes: {[CREATE_ROUTE]: waitForever}});
 
     await pressButton('Cancel');
 

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildActivity, buildEvidence} from '../../test/builders';
+import {waitForever} from '../../test/fakeApi';
 import {flushPromises} from '../../test/renderApp';
 import {findShareButton, getPrintedHtml, listExportPaths, openReports} from '../../test/reportScreens';
 import {pressButton} from '../../test/userActions';
@@ -102,12 +103,12 @@ describe('completeness', () => {
     const {services} = await openPreview({isOnline: false, activities});
 
     expect(getPrintedHtml(services)).toContain('Saved offline');
-    expect(screen.getByText(/no changes made on another since/)).toBeOnTheScreen();
+    expect(screen.getByText(/its changes since .+ are missing/)).toBeOnTheScreen();
   });
 
   test('stops waiting for a stalled sync', async () => {
     const {api} = await openReports();
-    api.setRoute('GET /sync', () => new Promise(() => {}));
+    api.setRoute('GET /sync', waitForever);
     await pressButton('Export PDF');
     expect(screen.getByRole('progressbar', {name: 'Preparing your PDF…'})).toBeOnTheScreen();
 
@@ -165,7 +166,7 @@ describe('preview', () => {
     await setOnline(true);
 
     expect(listExportPaths(services)).toEqual(paths);
-    expect(screen.getByText(/no changes made on another since/)).toBeOnTheScreen();
+    expect(screen.getByText(/its changes since .+ are missing/)).toBeOnTheScreen();
   });
 
   test('can still share and retry when the viewer fails', async () => {

@@ -122,7 +122,7 @@ export const reportStrings = {
   registrationQuestion: {
     title: cycle => `Were you registered for all of ${formatCycleYears(cycle)}?`,
     message: cycle =>
-      `If you first registered with the Dental Board after ${formatLongDate(cycle.startDate)}, you needed fewer hours, and your summary will say so.`,
+      `If you first registered with the Dental Board after ${formatLongDate(cycle.startDate)}, you may have needed fewer hours.`,
     yes: 'Yes, the whole cycle',
     no: 'No, I first registered later',
     dateTitle: 'When did you first register?',
@@ -140,7 +140,7 @@ export const reportStrings = {
     notPulledTitle: 'Your logbook is still downloading',
     notPulledMessage: 'A PDF made now could be missing activities. Connect once so this phone has them all.',
     notSynced: lastSyncedAt =>
-      `Includes everything on this phone, but no changes made on another since ${formatRecentInstant(lastSyncedAt)}.`,
+      `Includes everything on this phone. If you use another, its changes since ${formatRecentInstant(lastSyncedAt)} are missing.`,
     syncFindings: syncFindings => syncFindings.map(finding => `${findings[finding.kind](finding).title}.`).join(' '),
     review: 'Review',
   },

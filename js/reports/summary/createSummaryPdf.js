@@ -7,7 +7,7 @@ import {SUMMARY_COLUMNS} from './summaryColumns';
 /** The first page has room for a row with a one-paragraph outcome of this length, with every other field at its limit. */
 export const SHORT_OUTCOME_LENGTH = 300;
 
-export function getSummaryFileName({cycle, practitioner}) {
+function getSummaryFileName({cycle, practitioner}) {
   return `CPD-summary-${getYear(cycle.startDate)}-${getYear(cycle.endDate)}-${practitioner.registrationNo}.pdf`;
 }
 

@@ -8,7 +8,7 @@ import {ASSEMBLY_TASK, enqueueAssemblyJob, getLeaseExpiry} from './exportJob.js'
 import {UNFINISHED_STATUSES} from './exportRepository.js';
 
 /** With the interval of the deletion jobs, this stays well within the promised day. */
-export const EXPORT_LIFETIME_MS = 12 * HOUR_MS;
+const EXPORT_LIFETIME_MS = 12 * HOUR_MS;
 
 export async function getExport({repositories, clock}, userId, exportId) {
   const evidenceExport = await repositories.evidenceExports.findExport(userId);
