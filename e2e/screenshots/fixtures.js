@@ -24,7 +24,11 @@ const test = e2eFixtures.test.extend({
 
     async function saveScreenshot(fileName, scrollTo) {
       await waitUntilSettled(page);
-      await scrollTo?.scrollIntoViewIfNeeded();
+      if (scrollTo) {
+        await scrollTo.scrollIntoViewIfNeeded();
+        // Chromium paints newly exposed content some frames after the scroll.
+        await waitUntilSettled(page);
+      }
       await page.screenshot({path: path.join(directory, `${fileName}.png`)});
     }
 

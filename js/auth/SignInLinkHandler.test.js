@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildActivity, buildUser, EMPTY_PROFILE, TEST_USER_ID} from '../../test/builders';
-import {createTokens, failWithNetworkError, replyError} from '../../test/fakeApi';
+import {createTokens, failWithNetworkError, replyError, waitForever} from '../../test/fakeApi';
 import {createFakeCrashReporter, createFakeLinks} from '../../test/fakes';
 import {flushPromises, renderApp} from '../../test/renderApp';
 import {enterText, pressButton} from '../../test/userActions';
@@ -52,7 +52,7 @@ describe('while signed out', () => {
   });
 
   test('a link that is delivered twice is opened once', async () => {
-    const app = await openLink({isSignedIn: false, routes: {[VERIFY]: () => new Promise(() => {})}});
+    const app = await openLink({isSignedIn: false, routes: {[VERIFY]: waitForever}});
     await emitLink(app);
     expect(screen.getByText('Opening your link')).toBeOnTheScreen();
     expect(app.api.getRequests(VERIFY)).toHaveLength(1);

@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
-import {failWithNetworkError, replyError} from '../../test/fakeApi';
+import {failWithNetworkError, replyError, waitForever} from '../../test/fakeApi';
 import {renderApp} from '../../test/renderApp';
 import {enterText, pressButton, pressReturnKey} from '../../test/userActions';
 
@@ -64,7 +64,7 @@ describe('signing in with a password', () => {
   });
 
   test('the return key sends no second request while the first is in flight', async () => {
-    const {api} = await renderWelcome({routes: {'POST /auth/login': () => new Promise(() => {})}});
+    const {api} = await renderWelcome({routes: {'POST /auth/login': waitForever}});
     await signIn();
     await pressReturnKey('Password');
     expect(api.getRequests('POST /auth/login')).toHaveLength(1);
