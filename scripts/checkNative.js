@@ -12,6 +12,7 @@ const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build', 'native');
 const PLATFORMS = ['android', 'ios'];
 const API_URL = 'https://cuspid.example.org';
 const UNSHIPPED_SOURCE_PATTERN = /^(bench|dev|e2e|scripts|server|test)\/|^(cpd-rules|js)\/.*\.test\.js$/;
+const PAPER_INDEX_PATTERN = /react-native-paper\/(src|lib\/module)\/index\./;
 const HERMESC_PATHS = {darwin: 'osx-bin/hermesc', linux: 'linux64-bin/hermesc', win32: 'win64-bin/hermesc.exe'};
 
 function getPackagePath(packageName, ...segments) {
@@ -63,6 +64,10 @@ function checkBundle(platform) {
   assert.ok(sources.includes('js/App.js'), `The ${platform} source map does not list js/App.js`);
   const unshippedSources = sources.filter(source => UNSHIPPED_SOURCE_PATTERN.test(source));
   assert.deepEqual(unshippedSources, [], `The ${platform} bundle contains ${unshippedSources.join(', ')}`);
+  assert.ok(
+    !sources.some(source => PAPER_INDEX_PATTERN.test(source)),
+    `The ${platform} bundle contains all of react-native-paper: an imported name has no mapping in its Babel plugin`,
+  );
   assert.ok(fs.readFileSync(bundlePath, 'utf8').includes(API_URL), `The ${platform} bundle lacks API_URL`);
 
   const hermescPath = getPackagePath('hermes-compiler', 'hermesc', HERMESC_PATHS[process.platform]);
