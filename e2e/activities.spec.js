@@ -1,4 +1,5 @@
 const {expect, expectAccessible, getDate, test} = require('./fixtures');
+const {scaleText} = require('./screenshots/scaleText');
 const {openActivitiesTab, openActivity, pressButton} = require('./support/activityScreens');
 const {buildCertificatePdf} = require('./support/evidenceFiles');
 
@@ -67,4 +68,17 @@ test('deleting an activity removes it and its files, and the totals drop', async
   await expect(page.getByLabel('2 of 60 hours logged')).toBeVisible();
   await expect.poll(() => api.listActivities(user)).toMatchObject([{title: 'CPR refresher'}]);
   await expect(api.request('GET', `/evidence/${evidence.id}`, {user})).rejects.toThrow('answered 404');
+});
+
+test('a row gives its title the whole line when its hours are wide at 200% text', async ({page, phone, api}) => {
+  await phone.openApp({user: await api.createUser({activities: [{title: 'Restorative dentistry', hours: 11.25}]})});
+  await openActivitiesTab(page);
+  const row = page.getByTestId('activity-list').getByRole('button', {name: 'Restorative dentistry'});
+  await row.waitFor();
+
+  await page.evaluateHandle(scaleText, 2);
+
+  const titleBox = await row.getByText('Restorative dentistry').boundingBox();
+  const hoursBox = await row.getByText('11.25 h').boundingBox();
+  expect(hoursBox.y).toBeGreaterThan(titleBox.y);
 });

@@ -1,10 +1,12 @@
 import {CATEGORIES, listCycles} from 'cpd-rules';
-import {ChipScroller, DropdownChip} from '../components';
+import {StyleSheet, View} from 'react-native';
+import {DropdownChip} from '../components';
 import {useToday} from '../services/useToday';
 import {activityStrings} from '../strings/activities';
 import {formatCycleYears} from '../strings/format';
 import {CATEGORY_LABELS} from '../strings/labels';
 import {useUser} from '../sync';
+import {spacing} from '../theme';
 import {ALL_CYCLES} from './useActivityFilters';
 
 const {filters: filterStrings} = activityStrings;
@@ -24,7 +26,7 @@ export function ActivityFilterChips({filters: {cycle, category, evidence}, onCha
     description: index === 0 ? filterStrings.currentCycle : undefined,
   }));
   return (
-    <ChipScroller>
+    <View style={styles.chips}>
       <DropdownChip
         title={filterStrings.cycle}
         label={cycle ? formatCycleYears(cycle) : filterStrings.allCycles}
@@ -49,6 +51,11 @@ export function ActivityFilterChips({filters: {cycle, category, evidence}, onCha
         value={evidence}
         onSelect={value => onChange({evidence: value})}
       />
-    </ChipScroller>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chips wrap, since scrolling could hide a filter that a link has set.
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginBottom: -6},
+});

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {Button, EmptyState, SkeletonList} from '../components';
+import {Button, EmptyState, SkeletonList, useIsShortWindow} from '../components';
 import {activityStrings} from '../strings/activities';
 import {commonStrings} from '../strings/common';
 import {formatCycleYears} from '../strings/format';
@@ -42,13 +42,18 @@ function EmptyLogbookState() {
 }
 
 function NoMatchesState({list: {filters, searchText, updateFilters, clearFilters, countMatchesInAllCycles}}) {
+  const isCompact = useIsShortWindow();
   const {emptyCycle, noResults, filters: filterStrings} = activityStrings;
   const {cycle, category, evidence, selection} = filters;
   const showAllCycles = () => updateFilters({cycleDate: ALL_CYCLES});
 
   if (!searchText.trim() && !category && !evidence && !selection) {
     return (
-      <EmptyState icon="calendar-blank-outline" title={emptyCycle.title(cycle)} message={emptyCycle.message}>
+      <EmptyState
+        isCompact={isCompact}
+        icon="calendar-blank-outline"
+        title={emptyCycle.title(cycle)}
+        message={emptyCycle.message}>
         <AddButton />
         <Button label={emptyCycle.action} variant="tonal" onPress={showAllCycles} />
       </EmptyState>
@@ -62,7 +67,11 @@ function NoMatchesState({list: {filters, searchText, updateFilters, clearFilters
   ].filter(Boolean);
   const otherMatchCount = countMatchesInAllCycles();
   return (
-    <EmptyState icon="magnify" title={noResults.title} message={noResults.message(searchText.trim(), filterLabels)}>
+    <EmptyState
+      isCompact={isCompact}
+      icon="magnify"
+      title={noResults.title}
+      message={noResults.message(searchText.trim(), filterLabels)}>
       {otherMatchCount > 0 && <Button label={noResults.otherCycles(otherMatchCount)} onPress={showAllCycles} />}
       <Button label={noResults.clear} variant="tonal" onPress={clearFilters} />
     </EmptyState>

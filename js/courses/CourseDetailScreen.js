@@ -1,21 +1,7 @@
 import {countSeatsLeft, hasCourseStarted} from 'cpd-rules';
 import {StyleSheet, View} from 'react-native';
-import {
-  BadgeRow,
-  Banner,
-  Button,
-  EmptyState,
-  Header,
-  ListCard,
-  ListRow,
-  PullToRefresh,
-  Screen,
-  SkeletonList,
-  Text,
-  TextCard,
-} from '../components';
+import {BadgeRow, Banner, Header, ListCard, ListRow, PullToRefresh, Screen, Text, TextCard} from '../components';
 import {useToday} from '../services/useToday';
-import {commonStrings} from '../strings/common';
 import {courseStrings} from '../strings/courses';
 import {useActivities, useSyncStatus, useUser} from '../sync';
 import {spacing} from '../theme';
@@ -24,7 +10,7 @@ import {BookingBadge, HoursBadge} from './CourseCard';
 import {CourseFooter} from './CourseFooter';
 import {getDisplaySchedule} from './courseSchedule';
 import {describeHoursProjection} from './hoursProjection';
-import {LoadFailure} from './LoadFailure';
+import {MissingCourseScreen} from './MissingCourseScreen';
 import {useBookings} from './useBookings';
 import {useCourseClock} from './useCourseClock';
 import {useCourse} from './useCourses';
@@ -91,22 +77,7 @@ function HoursProjection({course}) {
   return <Banner icon="trending-up" message={describeHoursProjection({course, activities, user, today})} />;
 }
 
-function MissingCourse({isNotFound, failure, onRetry, onBack}) {
-  if (isNotFound) {
-    return (
-      <EmptyState icon="calendar-remove-outline" tone="warning" {...courseStrings.withdrawn}>
-        <Button label={commonStrings.back} variant="tonal" onPress={onBack} />
-      </EmptyState>
-    );
-  }
-  return failure ? (
-    <LoadFailure failure={failure} title={courseStrings.detailFailedTitle} onRetry={onRetry} />
-  ) : (
-    <SkeletonList rowCount={3} />
-  );
-}
-
-export function CourseDetailScreen({navigation, route}) {
+export function CourseDetailScreen({route}) {
   const {courseId} = route.params;
   const activities = useActivities();
   const {course: offeredCourse, isNotFound, failure, refetch} = useCourse(courseId);
@@ -116,11 +87,7 @@ export function CourseDetailScreen({navigation, route}) {
   const now = useCourseClock(course ? [course] : []);
 
   if (!course) {
-    return (
-      <Screen header={<Header />}>
-        <MissingCourse isNotFound={isNotFound} failure={failure} onRetry={refetch} onBack={navigation.goBack} />
-      </Screen>
-    );
+    return <MissingCourseScreen isNotFound={isNotFound} failure={failure} onRetry={refetch} />;
   }
 
   const hasStarted = hasCourseStarted(course, now);

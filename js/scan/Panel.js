@@ -8,7 +8,7 @@ export function Panel({footer, children}) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.panel, {paddingBottom: spacing.xs + insets.bottom}]}>
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      <ScrollView contentContainerStyle={[styles.content, !footer && styles.lastContent]}>{children}</ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
     </View>
   );
@@ -23,5 +23,6 @@ const useStyles = createStylesHook(({colors}) => ({
     overflow: 'hidden',
   },
   content: {gap: spacing.sm, paddingHorizontal: 20, paddingTop: spacing.xl, paddingBottom: spacing.xs},
+  lastContent: {paddingBottom: spacing.md},
   footer: {gap: spacing.xs, paddingHorizontal: 20, paddingTop: spacing.sm},
 }));
