@@ -18,7 +18,7 @@ function describeFilters({category, mode}) {
 
 export const courseStrings = {
   myBookings: 'My bookings',
-  searchPlaceholder: 'Search course, provider or place',
+  searchPlaceholder: 'Search course or provider',
   all: 'All',
   modes: MODE_LABELS,
   formatCategoryHours,
