@@ -3,7 +3,7 @@ const path = require('node:path');
 const {test, expect} = require('@playwright/test');
 const {createPdfPrinter} = require('../../dev/web/server/pdfPrinter');
 const {createCvPdf} = require('../../js/cv/pdf/createCvPdf');
-const {createFakeFiles} = require('../../test/fakes/files');
+const {printAppPdf} = require('../support/printAppPdf');
 const {SAMPLE_CV_PROFILE, buildCvActivities} = require('../support/sampleCv');
 const {readPdf} = require('../support/pdf');
 
@@ -44,17 +44,14 @@ const SAMPLES = {
 
 test('the CV at each length and in other scripts', async () => {
   const printer = createPdfPrinter();
-  const files = createFakeFiles();
-  const pdfGenerator = {generatePdf: async job => files.writeBytes(job.path, await printer.printPdf(job.html))};
   await fs.mkdir(OUTPUT_DIRECTORY, {recursive: true});
   for (const [name, sample] of Object.entries(SAMPLES)) {
-    const file = await createCvPdf(
-      {files, pdfGenerator},
-      {user: USER, today: '2027-01-11', ...sample},
-      'cache/exports',
+    const cv = {user: USER, today: '2027-01-11', ...sample};
+    const buffer = await printAppPdf(printer, (services, outputDirectory) =>
+      createCvPdf(services, cv, outputDirectory),
     );
-    expect((await readPdf(files.readBytes(file.path))).text).toContain('Continuing professional development');
-    await fs.writeFile(path.join(OUTPUT_DIRECTORY, `${name}.pdf`), files.readBytes(file.path));
+    expect((await readPdf(buffer)).text).toContain('Continuing professional development');
+    await fs.writeFile(path.join(OUTPUT_DIRECTORY, `${name}.pdf`), buffer);
   }
   await printer.close();
 });
