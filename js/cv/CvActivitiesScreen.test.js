@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildActivity, buildEvidence} from '../../test/builders';
 import {openCvEditor} from '../../test/cvScreens';
+import {waitForever} from '../../test/fakeApi';
 import {findShareButton, getPrintedHtml} from '../../test/reportScreens';
 import {pressButton} from '../../test/userActions';
 
@@ -87,7 +88,7 @@ test('an included activity that stops qualifying drops out of the PDF', async ()
 
 test('a chosen activity stays chosen while the server omits it for its pending upload', async () => {
   const routes = {
-    'POST /activities/:id/evidence': () => new Promise(() => {}),
+    'POST /activities/:id/evidence': waitForever,
     'PUT /cv-profile': () => ({summary: '', qualifications: [], includedActivityIds: []}),
   };
   await openCvEditor({activities: [buildActivity({evidence: [buildEvidence({uploadState: 'pending'})]})], routes});

@@ -54,8 +54,8 @@ export const summaryStrings = {
     `${formatNumber(countedHours)} of the ${formatNumber(totalHours)} logged hours count, because non-clinical hours are limited to ${nonClinicalCapHours}.`,
   proRataNote: (progress, {firstRegistrationDate}) =>
     `The requirement is an estimate, pro-rated from first registration on ${formatLongDate(firstRegistrationDate)}: ${progress.fullRequiredHours} hours × ${progress.monthsRemaining} months ÷ ${progress.cycleMonths} months, rounded up, is ${formatHourCount(progress.requiredHours)}. At least ${progress.minClinicalPct}% must be clinical or scientific.`,
-  preRegistrationNote: count =>
-    `The logged hours include ${formatActivityCount(count)} from before first registration.`,
+  preRegistrationNote: ({activityCount, hours}) =>
+    `The logged hours include ${formatActivityCount(activityCount)} (${formatHourCount(hours)}) from before first registration.`,
 
   hoursHeading: 'Hours against the Dental Board of Australia’s standard',
   category: 'Category',

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {Platform, ScrollView, View} from 'react-native';
-import {Button, Chip, Header, Screen, Text} from '../../components';
+import {Button, Chip, ChipScroller, Header, Screen, Text} from '../../components';
 import {reportStrings} from '../../strings/reports';
 import {createStylesHook, spacing} from '../../theme';
 import {PdfPages} from './PdfPages';
@@ -12,20 +12,22 @@ function PartSelector({paths, selectedIndex, onSelect}) {
   const styles = useStyles();
   return (
     <View style={styles.parts}>
-      <Text variant="caption" color="textSecondary" style={styles.partsNote}>
+      <Text variant="caption" color="textSecondary">
         {strings.parts(paths.length)}
       </Text>
-      <ScrollView horizontal role="radiogroup" contentContainerStyle={styles.chips}>
-        {paths.map((path, index) => (
-          <Chip
-            key={path}
-            role="radio"
-            label={strings.part(index + 1)}
-            isSelected={index === selectedIndex}
-            onPress={() => onSelect(index)}
-          />
-        ))}
-      </ScrollView>
+      <View role="radiogroup">
+        <ChipScroller>
+          {paths.map((path, index) => (
+            <Chip
+              key={path}
+              role="radio"
+              label={strings.part(index + 1)}
+              isSelected={index === selectedIndex}
+              onPress={() => onSelect(index)}
+            />
+          ))}
+        </ChipScroller>
+      </View>
     </View>
   );
 }
@@ -68,7 +70,5 @@ const useStyles = createStylesHook(({colors}) => ({
   // The border marks the edge that further notices scroll under.
   noticeArea: {flexGrow: 0, flexShrink: 0, maxHeight: '40%', borderBottomWidth: 1, borderColor: colors.divider},
   notices: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
-  parts: {paddingTop: spacing.sm},
-  partsNote: {paddingHorizontal: spacing.lg},
-  chips: {gap: spacing.sm, paddingHorizontal: spacing.lg},
+  parts: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
 }));

@@ -26,12 +26,12 @@ ${renderField(strings.registrationExpiry, formatLongDate(practitioner.registrati
 </dl>`;
 }
 
-function renderStatus({progress, practitioner, preRegistrationCount}) {
+function renderStatus({progress, practitioner, preRegistration}) {
   const {title, describe} = strings.status[progress.status];
   const notes = [
     progress.status !== 'not_registered' && progress.nonClinicalExcessHours > 0 && strings.countedNote(progress),
     progress.isProRated && strings.proRataNote(progress, practitioner),
-    preRegistrationCount > 0 && strings.preRegistrationNote(preRegistrationCount),
+    preRegistration.activityCount > 0 && strings.preRegistrationNote(preRegistration),
   ].filter(Boolean);
   return `<div class="status ${progress.status}">
 <p><b>${title}</b> ${describe(progress, practitioner)}</p>

@@ -49,10 +49,10 @@ test('calls a pro-rated requirement an estimate and shows its working', () => {
   expect(text).toContain('4 January 2027: 60 hours × 23 months ÷ 36 months, rounded up, is 39 hours.');
 });
 
-test('says when the hours include activities from before first registration', () => {
+test('says how many of the hours are from before first registration', () => {
   const text = renderText({clinical: 10, user: {firstRegistrationDate: '2027-01-10'}});
 
-  expect(text).toContain('include 1 activity from before first registration');
+  expect(text).toContain('include 1 activity (10 hours) from before first registration');
 });
 
 test('prints the clinical percentage', () => {

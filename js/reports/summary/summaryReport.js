@@ -1,4 +1,4 @@
-import {calculateLoggedHours, calculateProgress, isActivityInRange, listRegistrationYears} from 'cpd-rules';
+import {calculateLoggedHours, calculateProgress, isActivityInRange, listRegistrationYears, sumHours} from 'cpd-rules';
 
 const ORDER_FIELDS = ['startDate', 'endDate', 'createdAt', 'id'];
 
@@ -38,6 +38,7 @@ export function isBeforeFirstRegistration(activity, {firstRegistrationDate}) {
 /** Collects everything that the summary PDF prints for `cycle`. `activities` may span several cycles. */
 export function buildSummaryReport({activities, cycle, user, today}) {
   const cycleActivities = activities.filter(activity => isActivityInRange(activity, cycle));
+  const preRegistrationActivities = cycleActivities.filter(activity => isBeforeFirstRegistration(activity, user));
   const {fullName, profession, division, registrationNo, registrationExpiry, firstRegistrationDate} = user;
   return {
     practitioner: {fullName, profession, division, registrationNo, registrationExpiry, firstRegistrationDate},
@@ -51,6 +52,6 @@ export function buildSummaryReport({activities, cycle, user, today}) {
     rows: cycleActivities.sort(compareOldestFirst).map(createRow),
     verifiedCount: cycleActivities.filter(activity => activity.verified).length,
     evidenceCount: countEvidenceFiles(cycleActivities),
-    preRegistrationCount: cycleActivities.filter(activity => isBeforeFirstRegistration(activity, user)).length,
+    preRegistration: {activityCount: preRegistrationActivities.length, hours: sumHours(preRegistrationActivities)},
   };
 }
