@@ -33,9 +33,9 @@ function describeOutstandingHours(progress) {
 
 /** The lines of the audit check, by finding kind. Each takes the finding and `{progress, user}`. */
 const findings = {
-  requirement_unknown: (finding, {progress}) => ({
+  requirement_unknown: () => ({
     title: 'Registered for this whole cycle?',
-    subtitle: `If so, you needed ${formatHours(progress.requiredHours)}. If not, fewer`,
+    subtitle: 'Your answer sets the hours required',
   }),
   hours_outstanding: (finding, {progress}) => ({
     title: `${formatHours(progress.effectiveOutstandingHours)} ${hasEnded(progress) ? 'short' : 'outstanding'}${getEstimateSuffix(progress)}`,

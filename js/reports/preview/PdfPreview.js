@@ -68,7 +68,7 @@ export function PdfPreview({title, paths, notices = [], onShared}) {
 
 const useStyles = createStylesHook(({colors}) => ({
   // The border marks the edge that further notices scroll under.
-  noticeArea: {flexGrow: 0, flexShrink: 0, maxHeight: '40%', borderBottomWidth: 1, borderColor: colors.divider},
+  noticeArea: {flexGrow: 0, flexShrink: 0, maxHeight: '45%', borderBottomWidth: 1, borderColor: colors.divider},
   notices: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
   parts: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
 }));
