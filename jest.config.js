@@ -1,3 +1,4 @@
+const {availableParallelism} = require('node:os');
 const reactNativePreset = require('@react-native/jest-preset');
 
 // East of UTC and with daylight saving, so a date that is parsed in the wrong zone fails a test.
@@ -5,16 +6,15 @@ process.env.TZ = 'Australia/Sydney';
 
 // Components and screens are the PascalCase files.
 const PLATFORM_TEST_PATTERNS = ['<rootDir>/js/**/[A-Z]*.test.js', '<rootDir>/js/native/**/*.test.js'];
-const LOGIC_TEST_PATTERNS = ['<rootDir>/**/*.test.js'];
+const ALL_TEST_PATTERNS = ['<rootDir>/**/*.test.js'];
 
 // These packages publish Flow, JSX, ES modules or assets, which Node cannot load without a transform.
 const TRANSFORMED_PACKAGES = ['react-native', '@react-native', '@react-navigation', '@notifee'];
 
-function createProject({displayName, platform, testMatch, testPathIgnorePatterns = []}) {
+function createProject(platform, testMatch) {
   return {
-    displayName,
+    displayName: platform,
     testMatch,
-    testPathIgnorePatterns,
     preset: '@react-native/jest-preset',
     roots: ['<rootDir>/cpd-rules', '<rootDir>/js', '<rootDir>/test'],
     haste: {...reactNativePreset.haste, defaultPlatform: platform},
@@ -32,19 +32,7 @@ function createProject({displayName, platform, testMatch, testPathIgnorePatterns
 module.exports = {
   // The first render in a file also loads React Native's lazily required modules.
   testTimeout: 60000,
-  projects: [
-    createProject({
-      displayName: 'logic',
-      platform: 'ios',
-      testMatch: LOGIC_TEST_PATTERNS,
-      testPathIgnorePatterns: ['<rootDir>/js/(.*/)?[A-Z][^/]*$', '<rootDir>/js/native/'],
-    }),
-    createProject({
-      displayName: 'ios',
-      platform: 'ios',
-      testMatch: PLATFORM_TEST_PATTERNS,
-      testPathIgnorePatterns: ['\\.android\\.test\\.js$'],
-    }),
-    createProject({displayName: 'android', platform: 'android', testMatch: PLATFORM_TEST_PATTERNS}),
-  ],
+  // The default leaves one core idle, which on two cores doubles the run.
+  maxWorkers: availableParallelism(),
+  projects: [createProject('ios', ALL_TEST_PATTERNS), createProject('android', PLATFORM_TEST_PATTERNS)],
 };

@@ -1,3 +1,4 @@
+const {availableParallelism} = require('node:os');
 const path = require('node:path');
 const {defineConfig} = require('@playwright/test');
 const {getChromiumLaunchOptions} = require('../dev/web/server/chromium');
@@ -12,6 +13,7 @@ module.exports = defineConfig({
   outputDir: path.join(__dirname, '../test-results'),
   globalSetup: require.resolve('./support/startServers'),
   fullyParallel: true,
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90000,

@@ -22,3 +22,6 @@ global.requestAnimationFrame = callback =>
       callback(time);
     }
   });
+
+// React captures a stack trace for every element, so Jest's limit of 100 frames slows each render.
+Error.stackTraceLimit = 15;
