@@ -11,10 +11,11 @@ const ALL_TEST_PATTERNS = ['<rootDir>/**/*.test.js'];
 // These packages publish Flow, JSX, ES modules or assets, which Node cannot load without a transform.
 const TRANSFORMED_PACKAGES = ['react-native', '@react-native', '@react-navigation', '@notifee'];
 
-function createProject(platform, testMatch) {
+function createProject(platform, testMatch, testPathIgnorePatterns = []) {
   return {
     displayName: platform,
     testMatch,
+    testPathIgnorePatterns,
     preset: '@react-native/jest-preset',
     roots: ['<rootDir>/cpd-rules', '<rootDir>/js', '<rootDir>/test'],
     haste: {...reactNativePreset.haste, defaultPlatform: platform},
@@ -34,5 +35,8 @@ module.exports = {
   testTimeout: 60000,
   // The default leaves one core idle, which on two cores doubles the run.
   maxWorkers: availableParallelism(),
-  projects: [createProject('ios', ALL_TEST_PATTERNS), createProject('android', PLATFORM_TEST_PATTERNS)],
+  projects: [
+    createProject('ios', ALL_TEST_PATTERNS, ['\\.android\\.test\\.js$']),
+    createProject('android', PLATFORM_TEST_PATTERNS),
+  ],
 };
