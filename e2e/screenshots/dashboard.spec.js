@@ -77,6 +77,11 @@ test('the seeded account', async ({page, phone, capture}) => {
   await signIn(page, {email: TEST_ACCOUNTS.mia.email, password: TEST_PASSWORD});
   await expect(page.getByRole('img', {name: 'hours logged'})).toBeVisible();
   await capture('seeded');
+  for (const tabName of ['Activities', 'Courses', 'Reports']) {
+    await page.getByRole('tab', {name: tabName}).click();
+    await expect(page.getByRole('progressbar', {name: 'Loading'})).toBeHidden();
+    await capture(`seeded-${tabName.toLowerCase()}`);
+  }
 });
 
 test('a new account with several prompts', async ({page, phone, api, capture}) => {
