@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from 'vitest/config';
 
 export default defineConfig({
@@ -6,6 +7,8 @@ export default defineConfig({
     env: {TZ: 'Australia/Sydney'},
     // Each file has a database and an app of its own, so the files can share the imported modules.
     isolate: false,
+    // The tests mostly wait for PostgreSQL, so the default of one idle core wastes time.
+    maxWorkers: availableParallelism(),
     globalSetup: './test/globalSetup.js',
     testTimeout: 30_000,
     hookTimeout: 60_000,
