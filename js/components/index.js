@@ -24,7 +24,6 @@ export {IconTile} from './IconTile';
 export {DetailRow, ListRow} from './ListRow';
 export {Logo} from './Logo';
 export {ModalHost} from './Modal';
-export {OptionSheet} from './OptionSheet';
 export {ProgressBar} from './ProgressBar';
 export {PullToRefresh} from './PullToRefresh';
 export {Screen} from './Screen';
