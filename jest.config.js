@@ -5,7 +5,14 @@ const reactNativePreset = require('@react-native/jest-preset');
 process.env.TZ = 'Australia/Sydney';
 
 // Components and screens are the PascalCase files.
-const PLATFORM_TEST_PATTERNS = ['<rootDir>/js/**/[A-Z]*.test.js', '<rootDir>/js/native/**/*.test.js'];
+const ALL_SCREENS_PATTERN = '[A-Z]*';
+const MAIN_SCREENS_PATTERN =
+  '{OnboardingNavigator,DashboardScreen,ActivityFormScreen,ActivityDetailScreen,EvidenceSection,ScanScreen,ScanCamera,CourseDetailScreen,SummaryPreviewScreen,ReminderScheduler}';
+const ANDROID_TEST_PATTERNS = [
+  `<rootDir>/js/**/${process.env.ANDROID_TESTS === 'all' ? ALL_SCREENS_PATTERN : MAIN_SCREENS_PATTERN}.test.js`,
+  '<rootDir>/js/**/*.android.test.js',
+  '<rootDir>/js/native/**/*.test.js',
+];
 const ALL_TEST_PATTERNS = ['<rootDir>/**/*.test.js'];
 
 // These packages publish Flow, JSX, ES modules or assets, which Node cannot load without a transform.
@@ -35,8 +42,10 @@ module.exports = {
   testTimeout: 60000,
   // The default leaves one core idle, which on two cores doubles the run.
   maxWorkers: availableParallelism(),
+  // A worker retains memory from each test file; past this size, garbage collection dominates its time.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     createProject('ios', ALL_TEST_PATTERNS, ['\\.android\\.test\\.js$']),
-    createProject('android', PLATFORM_TEST_PATTERNS),
+    createProject('android', ANDROID_TEST_PATTERNS),
   ],
 };
