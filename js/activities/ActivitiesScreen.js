@@ -14,7 +14,7 @@ import {
 } from '../components';
 import {activityStrings} from '../strings/activities';
 import {commonStrings} from '../strings/common';
-import {useActivities, useLogbook, useSyncStatus} from '../sync';
+import {useActivities, useHasPulled, useLogbook} from '../sync';
 import {createStylesHook, spacing} from '../theme';
 import {ActivityListEmptyState} from './ActivityListEmptyState';
 import {ActivityListHeader} from './ActivityListHeader';
@@ -30,7 +30,7 @@ export function ActivitiesScreen({navigation}) {
   const showSnackbar = useSnackbar();
   const snackbarHeight = useSnackbarHeight();
   const {sync} = useLogbook();
-  const {hasPulled} = useSyncStatus();
+  const hasPulled = useHasPulled();
   const hasActivities = useActivities().length > 0;
   const list = useActivityFilters();
   const {activities, filters, searchText} = list;

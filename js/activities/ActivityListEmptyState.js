@@ -4,7 +4,7 @@ import {activityStrings} from '../strings/activities';
 import {commonStrings} from '../strings/common';
 import {formatCycleYears} from '../strings/format';
 import {CATEGORY_LABELS} from '../strings/labels';
-import {useActivities, useLogbook, useSyncStatus} from '../sync';
+import {useActivities, useHasPulled, useIsFirstPullRunning, useLogbook} from '../sync';
 import {ALL_CYCLES} from './useActivityFilters';
 
 function AddButton() {
@@ -13,7 +13,7 @@ function AddButton() {
 }
 
 function FirstSyncState() {
-  const {isSyncing} = useSyncStatus();
+  const isSyncing = useIsFirstPullRunning();
   const {sync} = useLogbook();
   const {title, message} = activityStrings.firstSync;
   return isSyncing ? (
@@ -80,7 +80,7 @@ function NoMatchesState({list: {filters, searchText, updateFilters, clearFilters
 
 /** Says why the list has no rows. `list` is the result of `useActivityFilters`. */
 export function ActivityListEmptyState({list}) {
-  const {hasPulled} = useSyncStatus();
+  const hasPulled = useHasPulled();
   if (useActivities().length > 0) {
     return <NoMatchesState list={list} />;
   }

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../components';
 import {activityStrings} from '../strings/activities';
-import {useActivities, useSyncStatus} from '../sync';
+import {useActivities, useHasPulled, useIsOnline} from '../sync';
 import {spacing} from '../theme';
 import {ActivityFilterChips} from './ActivityFilterChips';
 import {SyncProblemBanner} from './SyncProblemBanner';
@@ -9,7 +9,8 @@ import {SyncProblemBanner} from './SyncProblemBanner';
 /** The filters and notices that scroll with the list. */
 export function ActivityListHeader({filters, onChangeFilters}) {
   const hasActivities = useActivities().length > 0;
-  const {hasPulled, isOnline} = useSyncStatus();
+  const hasPulled = useHasPulled();
+  const isOnline = useIsOnline();
   const {selection, selectionMessage, clearSelection} = activityStrings.filters;
   return (
     <View style={styles.header}>

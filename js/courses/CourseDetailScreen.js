@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {BadgeRow, Banner, Header, ListCard, ListRow, PullToRefresh, Screen, Text, TextCard} from '../components';
 import {useToday} from '../services/useToday';
 import {courseStrings} from '../strings/courses';
-import {useActivities, useSyncStatus, useUser} from '../sync';
+import {useActivities, useHasPulled, useUser} from '../sync';
 import {spacing} from '../theme';
 import {findCourseActivity, getBookingState} from './bookingState';
 import {BookingBadge, HoursBadge} from './CourseCard';
@@ -70,7 +70,7 @@ function HoursProjection({course}) {
   const activities = useActivities();
   const user = useUser();
   const today = useToday();
-  const {hasPulled} = useSyncStatus();
+  const hasPulled = useHasPulled();
   if (!hasPulled || findCourseActivity(activities, course)) {
     return null;
   }

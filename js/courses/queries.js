@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useIsForeground} from '../services/useIsForeground';
-import {useLocalValue, useSyncStatus} from '../sync';
+import {useIsOnline, useLocalValue} from '../sync';
 
 const STALE_TIME_MS = 30_000;
 
@@ -17,7 +17,7 @@ export const queryKeys = {
  * refreshes when the connection, the app or its screen (`isVisible`) comes back.
  */
 export function useQueryOptions(isVisible = true) {
-  const {isOnline} = useSyncStatus();
+  const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   return {
     enabled: isOnline && isForeground && isVisible,
@@ -42,7 +42,7 @@ export function useStoredResult(name, data, updatedAt) {
 
 /** Returns why `query` has no current result, as an object with an ApiError `code`, or null. */
 export function useQueryFailure(query) {
-  const {isOnline} = useSyncStatus();
+  const isOnline = useIsOnline();
   if (query.isFetching) {
     return null;
   }

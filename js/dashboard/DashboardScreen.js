@@ -21,7 +21,7 @@ import {ReminderBanners} from '../reminders/ReminderBanners';
 import {UnverifiedCodeCard} from '../scan/UnverifiedCodeCard';
 import {commonStrings} from '../strings/common';
 import {dashboardStrings} from '../strings/dashboard';
-import {useActivities, useLogbook, useSyncStatus} from '../sync';
+import {useActivities, useHasPulled, useIsFirstPullRunning, useIsOnline, useLogbook} from '../sync';
 import {CategoryCard} from './CategoryCard';
 import {ClosedCycleCards} from './ClosedCycleCards';
 import {DashboardHero} from './DashboardHero';
@@ -137,7 +137,9 @@ function OverviewContent({progress, isOnline}) {
 
 export function DashboardScreen() {
   const {cycle, progress} = useCycleProgress();
-  const {hasPulled, isOnline, isSyncing} = useSyncStatus();
+  const hasPulled = useHasPulled();
+  const isOnline = useIsOnline();
+  const isSyncing = useIsFirstPullRunning();
   const {sync} = useLogbook();
   const {loading, unavailable} = dashboardStrings.firstSync;
 

@@ -1,6 +1,6 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useServices} from '../services/ServicesContext';
-import {useLogbook, useSyncStatus} from '../sync';
+import {useIsOnline, useLogbook} from '../sync';
 
 /**
  * Returns a query for the `{path, uri}` that displays `file`, downloading it when needed. `file` is evidence, or a
@@ -9,7 +9,7 @@ import {useLogbook, useSyncStatus} from '../sync';
 export function useDisplayFile(file) {
   const {files} = useServices();
   const {getEvidencePreviewPath} = useLogbook();
-  const {isOnline} = useSyncStatus();
+  const isOnline = useIsOnline();
   return useQuery({
     // An upload adds the server's preview, a download adds the original, and a reconnection makes either reachable.
     queryKey: ['displayFile', file.id ?? file.path, file.uploadState, file.localPath, isOnline],

@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {useServices} from '../services/ServicesContext';
 import {useElapsedCount} from '../services/useElapsedCount';
-import {LogbookError, useLocalValue, useLogbook, useSyncStatus, useUser} from '../sync';
+import {LogbookError, useHasPulled, useLocalValue, useLogbook, useSyncStatus, useUser} from '../sync';
 import {DELIVERY_TIMEOUT_MS} from './reminderDelivery';
 import {openReminder} from './reminderDestination';
 import {createReminderSynchronizer} from './reminderSynchronizer';
@@ -59,7 +59,7 @@ function NotificationSynchronizer() {
 /** Renders nothing. It schedules only after the first pull, since until then the hours and settings are incomplete. */
 export function ReminderScheduler() {
   const {id: userId} = useUser();
-  const {hasPulled} = useSyncStatus();
+  const hasPulled = useHasPulled();
   useNotificationPresses();
   return hasPulled ? <NotificationSynchronizer key={userId} /> : null;
 }

@@ -12,7 +12,7 @@ import {
 } from '../components';
 import {commonStrings} from '../strings/common';
 import {reminderStrings} from '../strings/reminders';
-import {useLogbook, useReminders, useSyncStatus} from '../sync';
+import {useHasPulled, useIsFirstPullRunning, useLogbook, useReminders} from '../sync';
 import {spacing} from '../theme';
 import {COURSE_LEAD_HOURS, RENEWAL_LEAD_DAYS} from './reminderPlan';
 import {useNotificationPermission} from './useNotificationPermission';
@@ -92,7 +92,8 @@ function ReminderSwitches({onEnable}) {
 
 /** The switches wait for the first pull: a change to the defaults would overwrite the user's stored settings. */
 export function ReminderSettings() {
-  const {hasPulled, isSyncing} = useSyncStatus();
+  const hasPulled = useHasPulled();
+  const isSyncing = useIsFirstPullRunning();
   const {isOff, canAsk, requestPermission} = useNotificationPermission();
   return (
     <>

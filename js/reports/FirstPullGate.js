@@ -1,14 +1,15 @@
 import {Button, EmptyState, Header, Screen} from '../components';
 import {commonStrings} from '../strings/common';
 import {reportStrings} from '../strings/reports';
-import {useLogbook, useSyncStatus} from '../sync';
+import {useHasPulled, useIsFirstPullRunning, useLogbook} from '../sync';
 
 const strings = reportStrings.summaryPreview;
 
 /** Renders `children` once this phone has pulled the whole logbook. Until then, an export could omit activities. */
 export function FirstPullGate({title, children}) {
   const {sync} = useLogbook();
-  const {hasPulled, isSyncing} = useSyncStatus();
+  const hasPulled = useHasPulled();
+  const isSyncing = useIsFirstPullRunning();
   if (hasPulled) {
     return children;
   }

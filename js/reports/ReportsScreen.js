@@ -5,7 +5,7 @@ import {useCycleProgress} from '../dashboard/useCycleProgress';
 import {useToday} from '../services/useToday';
 import {formatCycleYears, formatDateRange} from '../strings/format';
 import {reportStrings as strings} from '../strings/reports';
-import {useActivities, useSyncStatus, useUser} from '../sync';
+import {useActivities, useHasPulled, useUser} from '../sync';
 import {AuditCheckCard} from './audit/AuditCheckCard';
 import {countEvidenceFiles} from './summary/summaryReport';
 import {SummaryCard} from './SummaryCard';
@@ -13,7 +13,7 @@ import {SummaryCard} from './SummaryCard';
 export function ReportsScreen({navigation, route}) {
   const user = useUser();
   const activities = useActivities();
-  const {hasPulled} = useSyncStatus();
+  const hasPulled = useHasPulled();
   const today = useToday();
   const {cycle, progress} = useCycleProgress(route.params?.cycleStartDate);
   const cvActivityCount = activities.filter(isEligibleForCv).length;

@@ -5,7 +5,7 @@ import {Banner, Button, EmptyState, ProgressBar, Text, useAnnouncement, useSnack
 import {useCycleProgress} from '../dashboard/useCycleProgress';
 import {commonStrings} from '../strings/common';
 import {scanStrings} from '../strings/scan';
-import {useActivity, useSyncStatus} from '../sync';
+import {useActivity, useHasPulled} from '../sync';
 import {spacing, useTheme} from '../theme';
 import {ConfirmationPanel} from './ConfirmationPanel';
 import {Panel} from './Panel';
@@ -34,7 +34,7 @@ function VerifyingPanel() {
 function CycleProgress({date}) {
   const {cycle, progress} = useCycleProgress(date);
   const label = scanStrings.saved.progress(progress, cycle);
-  if (!useSyncStatus().hasPulled || progress.requiredHours === 0) {
+  if (!useHasPulled() || progress.requiredHours === 0) {
     return null;
   }
   return (

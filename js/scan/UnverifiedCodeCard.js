@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Banner, useConfirm, useSnackbar} from '../components';
 import {commonStrings} from '../strings/common';
 import {scanStrings} from '../strings/scan';
-import {useSyncStatus} from '../sync';
+import {useIsOnline} from '../sync';
 import {useUnverifiedCodes} from './useUnverifiedCodes';
 
 const strings = scanStrings.card;
@@ -12,7 +12,7 @@ export function UnverifiedCodeCard() {
   const navigation = useNavigation();
   const confirmAction = useConfirm();
   const showSnackbar = useSnackbar();
-  const {isOnline} = useSyncStatus();
+  const isOnline = useIsOnline();
   const {codes, removeCode} = useUnverifiedCodes();
 
   async function discardCode(text) {

@@ -16,7 +16,7 @@ import {
 import {useToday} from '../services/useToday';
 import {SpreadsheetExportRow} from '../spreadsheet/SpreadsheetExportRow';
 import {settingsStrings} from '../strings/settings';
-import {useActivities, useApiClient, useSession, useSyncStatus, useUser} from '../sync';
+import {useActivities, useApiClient, useHasPulled, useSession, useUser} from '../sync';
 
 const strings = settingsStrings.deletion;
 
@@ -64,7 +64,7 @@ function ExportOffer({navigation}) {
 export function DeleteAccountScreen({navigation}) {
   const client = useApiClient();
   const {email} = useUser();
-  const {hasPulled} = useSyncStatus();
+  const hasPulled = useHasPulled();
   const {eraseDeletedAccount} = useSession();
   const confirmAction = useConfirm();
   const deletion = useAccountAction(async () => {

@@ -5,7 +5,17 @@ import {buildActivity, buildActivityFields} from '../../test/builders';
 import {createTestServices} from '../../test/createTestServices';
 import {flushPromises} from '../../test/renderApp';
 import {ServicesContext} from '../services/ServicesContext';
-import {SessionProvider, useActivities, useActivity, useLocalValue, useLogbook, useSession} from '.';
+import {
+  SessionProvider,
+  useActivities,
+  useActivity,
+  useHasPulled,
+  useIsFirstPullRunning,
+  useIsOnline,
+  useLocalValue,
+  useLogbook,
+  useSession,
+} from '.';
 
 /** Like a screen in its closing transition, the children stay mounted after a sign-out. */
 function AfterLaunch({children}) {
@@ -74,4 +84,15 @@ test('signing out removes cached server responses, and mounted screens keep rend
   queryClient.setQueryData(['bookings'], [{id: 'booking'}]);
   await act(() => result.current.session.signOut());
   expect([result.current.session.status, queryClient.getQueryData(['bookings'])]).toEqual(['signed_out', undefined]);
+});
+
+test('a sync that changes nothing does not render a component that uses the sync flags', async () => {
+  const useFlags = jest.fn(() => [useHasPulled(), useIsOnline(), useIsFirstPullRunning()]);
+  const {result} = await renderSessionHook(useFlags);
+  useFlags.mockClear();
+
+  await result.current.logbook.sync();
+  await flushPromises();
+
+  expect(useFlags).not.toHaveBeenCalled();
 });

@@ -26,6 +26,12 @@ function useTopic(topic) {
   return useQuery(getLocalQueryOptions(logbook, topic)).data.value;
 }
 
+/** Renders again only when the result of `selectFlag` changes. */
+function useSyncFlag(selectFlag) {
+  const {logbook} = useContext(SessionContext);
+  return useQuery({...getLocalQueryOptions(logbook, 'syncStatus'), select: ({value}) => selectFlag(value)}).data;
+}
+
 /** Returns the actions of logbookActions.js. */
 export function useLogbook() {
   return useContext(SessionContext).logbook.actions;
@@ -54,8 +60,22 @@ export function useUploadProgress(evidenceId) {
   return useTopic(getUploadProgressTopic(evidenceId)) ?? null;
 }
 
+/** Changes several times in every sync pass, so a screen uses one of the flags below instead. */
 export function useSyncStatus() {
   return useTopic('syncStatus');
+}
+
+export function useIsOnline() {
+  return useSyncFlag(({isOnline}) => isOnline);
+}
+
+/** Whether this phone has completed a pull. Until then, it may hold only part of the logbook. */
+export function useHasPulled() {
+  return useSyncFlag(({hasPulled}) => hasPulled);
+}
+
+export function useIsFirstPullRunning() {
+  return useSyncFlag(({hasPulled, isSyncing}) => isSyncing && !hasPulled);
 }
 
 export function useCvProfile() {
