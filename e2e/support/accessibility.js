@@ -7,9 +7,11 @@ const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** Fails when axe finds a WCAG 2.2 AA violation on the current screen. */
 async function expectAccessible(page) {
   await waitUntilSettled(page);
-  // Inactive screens stay in the DOM behind aria-hidden; a phone detaches them.
   const {violations} = await new AxeBuilder({page})
+    // The default mode opens a second page for each analysis, to support cross-origin frames. The app has none.
+    .setLegacyMode()
     .include('#root')
+    // Inactive screens stay in the DOM behind aria-hidden; a phone detaches them.
     .exclude('[aria-hidden="true"]:has([tabindex], button, input)')
     .withTags(WCAG_AA_TAGS)
     .analyze();

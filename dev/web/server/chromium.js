@@ -2,6 +2,23 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// Chromium reads only the last --disable-features switch, so this list repeats the entries of Playwright's that apply.
+const DISABLED_FEATURES = [
+  // Playwright's automation needs these off.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+  // These use the network in the background.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These start renderer processes in every new browser context, for pages that a headless browser never shows.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
 
 function findChromium() {
   const pathCandidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
@@ -22,6 +39,7 @@ function getChromiumLaunchOptions() {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
