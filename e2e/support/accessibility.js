@@ -13,6 +13,7 @@ async function expectAccessible(page) {
     .include('#root')
     // Inactive screens stay in the DOM behind aria-hidden; a phone detaches them.
     .exclude('[aria-hidden="true"]:has([tabindex], button, input)')
+    .options({resultTypes: ['violations']})
     .withTags(WCAG_AA_TAGS)
     .analyze();
   const descriptions = violations.flatMap(({id, nodes}) =>
