@@ -17,6 +17,8 @@ const ALL_TEST_PATTERNS = ['<rootDir>/**/*.test.js'];
 
 // These packages publish Flow, JSX, ES modules or assets, which Node cannot load without a transform.
 const TRANSFORMED_PACKAGES = ['react-native', '@react-native', '@react-navigation', '@notifee'];
+// Some of them also publish a CommonJS build.
+const COMPILED_MODULE_PATTERN = '/lib/commonjs/.+\\.js$';
 
 function createProject(platform, testMatch, testPathIgnorePatterns = []) {
   return {
@@ -31,7 +33,7 @@ function createProject(platform, testMatch, testPathIgnorePatterns = []) {
       // Metro bundles joi's browser build, which differs from its Node build: it has no list of top-level domains.
       '^joi$': 'joi/dist/joi-browser.min.js',
     },
-    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`, COMPILED_MODULE_PATTERN],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/setUpEnvironment.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.js'],
   };

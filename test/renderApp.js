@@ -6,7 +6,7 @@ import {createTestServices} from './createTestServices';
 
 // Sync continues between a test's steps, and its updates reach React through react-query.
 notifyManager.setScheduler(callback => Promise.resolve().then(callback));
-notifyManager.setNotifyFunction(callback => act(callback));
+notifyManager.setBatchNotifyFunction(callback => act(callback));
 
 // react-query keeps an unused query for five minutes, on a timer that must not keep Jest running.
 timeoutManager.setTimeoutProvider({

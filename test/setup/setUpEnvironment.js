@@ -25,3 +25,6 @@ global.requestAnimationFrame = callback =>
 
 // React captures a stack trace for every element, so Jest's limit of 100 frames slows each render.
 Error.stackTraceLimit = 15;
+
+// The preset wraps this in a mock function, which would record React's several calls for each rendered component.
+performance.now = Date.now;
