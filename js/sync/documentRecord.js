@@ -1,6 +1,7 @@
 /**
  * A document is a record that each user has once. It is stored as `{server, changes, error}`: the server's version,
- * the unsent top-level fields, and the server's reason for rejecting them.
+ * the unsent top-level fields, and the server's reason for rejecting them. `isUnconfirmed` marks a document that a
+ * restored server has yet to report.
  */
 import {DEFAULT_REMINDER_SETTINGS} from 'cpd-rules';
 import {updateCvProfile} from '../api/cvProfile';
@@ -12,6 +13,7 @@ export const DOCUMENTS = {
   user: {
     send: updateUser,
     userFields: ['fullName', 'profession', 'division', 'registrationNo', 'registrationExpiry', 'firstRegistrationDate'],
+    nullableFields: ['firstRegistrationDate'],
   },
   cvProfile: {
     send: updateCvProfile,
@@ -55,11 +57,40 @@ export function hasUserChanges(key, {changes}) {
 export function applyDocumentChanges(key, record, changes) {
   const current = toLocalDocument(key, record);
   const newChanges = filterFields(changes, (name, value) => value !== undefined && !isEqual(value, current[name]));
-  return {...record, changes: {...record.changes, ...newChanges}, error: null};
+  // A new edit must not carry the `editedAt` of a queued lost version, or the server could ignore it as an older one.
+  const isNewEdit = hasUserChanges(key, {changes: newChanges});
+  const queuedChanges = filterFields(record.changes, name => name !== 'editedAt' || !isNewEdit);
+  return {...record, changes: {...queuedChanges, ...newChanges}, error: null};
+}
+
+function isServerBehind(record, server) {
+  return Boolean(record.server) && (!server || (server.editedAt ?? '') < (record.server.editedAt ?? ''));
+}
+
+/** The changes that resend `record.server`. They keep its date unless a new edit is queued with them. */
+function getLostChanges(key, record) {
+  const {userFields, nullableFields = []} = DOCUMENTS[key];
+  const names = hasUserChanges(key, record) ? userFields : [...userFields, 'editedAt'];
+  return filterFields(
+    record.server,
+    (name, value) => names.includes(name) && (value !== null || nullableFields.includes(name)),
+  );
+}
+
+/**
+ * Stores the server's version. When the phone had synced a later one, which a restored server lacks, that is queued.
+ * @param server Null when a restored server has no such document.
+ */
+export function mergeServerDocument(key, record, server) {
+  const lostChanges = isServerBehind(record, server) ? getLostChanges(key, record) : {};
+  return {server, changes: {...lostChanges, ...record.changes}, error: record.error};
 }
 
 /** Fields that were changed again while the request was in flight stay queued. */
-export function acknowledgeDocumentChanges(record, sentChanges, server) {
+export function acknowledgeDocumentChanges(key, record, sentChanges, server) {
+  if (isServerBehind(record, server)) {
+    return mergeServerDocument(key, record, server);
+  }
   return {
     server,
     changes: filterFields(record.changes, (name, value) => !isEqual(value, sentChanges[name])),
@@ -69,10 +100,4 @@ export function acknowledgeDocumentChanges(record, sentChanges, server) {
 
 export function rejectDocumentChanges(record, sentChanges, {code, fields}) {
   return isEqual(record.changes, sentChanges) ? {...record, error: {code, fields}} : record;
-}
-
-/** Queues what the user had entered, for a server that was restored from a backup. */
-export function requeueDocument(key, record) {
-  const isUserValue = (name, value) => DOCUMENTS[key].userFields.includes(name) && value !== null;
-  return {...record, changes: {...filterFields(record.server ?? {}, isUserValue), ...record.changes}};
 }

@@ -1,7 +1,7 @@
 import {LIMITS} from 'cpd-rules';
 import uuid from 'react-native-uuid';
 import {createActivityRecord, getSyncState} from './activityRecord';
-import {applyDocumentChanges, DOCUMENT_KEYS, getDocumentRecord} from './documentRecord';
+import {applyDocumentChanges, DOCUMENT_KEYS, getDocumentRecord, mergeServerDocument} from './documentRecord';
 import {createEvidenceFiles} from './evidenceFiles';
 import {getActivityKey, getLocalValueKey} from './keys';
 import {
@@ -97,7 +97,9 @@ export function createLogbookActions({store, view, client, engine, files, getNow
   }
 
   function applyServerUser(user) {
-    return store.updateDocument('user', record => (user.id === store.userId ? {...record, server: user} : record));
+    return store.updateDocument('user', record =>
+      user.id === store.userId ? mergeServerDocument('user', record, user) : record,
+    );
   }
 
   function setLocalValue(name, getValue) {

@@ -86,7 +86,7 @@ export function createOutbox({store, view, client}) {
     const {changes} = getDocumentRecord(store, key);
     try {
       const server = await DOCUMENTS[key].send(client, changes);
-      await store.updateDocument(key, current => acknowledgeDocumentChanges(current, changes, server));
+      await store.updateDocument(key, current => acknowledgeDocumentChanges(key, current, changes, server));
     } catch (error) {
       if (!error.isRejection) {
         throw error;

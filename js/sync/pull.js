@@ -1,5 +1,5 @@
 import {getSyncPage} from '../api/sync';
-import {DOCUMENT_KEYS, getDocumentRecord, requeueDocument} from './documentRecord';
+import {DOCUMENT_KEYS, getDocumentRecord, mergeServerDocument} from './documentRecord';
 import {getActivityKey, PULL_STATE_KEY} from './keys';
 import {mergeServerActivity, mergeTombstone, requeueLostChanges} from './serverChanges';
 
@@ -7,6 +7,10 @@ const INITIAL_PULL_STATE = {cursor: 0, epoch: null, isRecovering: false, lastSyn
 
 const getPullState = store => store.get(PULL_STATE_KEY) ?? INITIAL_PULL_STATE;
 const keyById = records => Object.fromEntries(records.map(record => [getActivityKey(record.id), record]));
+
+function mapDocuments(store, keys, transform) {
+  return Object.fromEntries(keys.map(key => [key, transform(key, getDocumentRecord(store, key))]));
+}
 
 function isServerRestored({cursor, epoch}, page) {
   return page.cursor < cursor || (epoch !== null && page.epoch !== epoch);
@@ -17,15 +21,17 @@ function startRecovery(store, page) {
   const syncedRecords = store.listActivityRecords().filter(record => record.server && !record.isOrphaned);
   return {
     ...keyById(syncedRecords.map(record => ({...record, isUnconfirmed: true}))),
-    ...Object.fromEntries(DOCUMENT_KEYS.map(key => [key, requeueDocument(key, getDocumentRecord(store, key))])),
+    ...mapDocuments(store, DOCUMENT_KEYS, (key, record) => ({...record, isUnconfirmed: true})),
     [PULL_STATE_KEY]: {...getPullState(store), cursor: 0, epoch: page.epoch, isRecovering: true},
   };
 }
 
 function finishRecovery(store) {
   const missingRecords = store.listActivityRecords().filter(record => record.isUnconfirmed);
+  const missingDocumentKeys = DOCUMENT_KEYS.filter(key => getDocumentRecord(store, key).isUnconfirmed);
   return {
     ...keyById(missingRecords.map(record => requeueLostChanges(record, null))),
+    ...mapDocuments(store, missingDocumentKeys, (key, record) => mergeServerDocument(key, record, null)),
     [PULL_STATE_KEY]: {...getPullState(store), isRecovering: false},
   };
 }
@@ -38,7 +44,7 @@ function mergePage(store, page, now) {
   return {
     ...keyById(page.activities.map(activity => mergeServerActivity(store.getActivityRecord(activity.id), activity))),
     ...keyById(knownDeletedIds.map(id => mergeTombstone(store.getActivityRecord(id)))),
-    ...Object.fromEntries(changedDocumentKeys.map(key => [key, {...getDocumentRecord(store, key), server: page[key]}])),
+    ...mapDocuments(store, changedDocumentKeys, (key, record) => mergeServerDocument(key, record, page[key])),
     [PULL_STATE_KEY]: {
       ...state,
       cursor: page.cursor,

@@ -2,6 +2,7 @@ import {ApiError} from '../api/ApiError';
 import {logOut} from '../api/auth';
 import {createApiClient} from '../api/client';
 import {getUser} from '../api/me';
+import {mergeServerDocument} from './documentRecord';
 import {createEmitter} from './emitter';
 import {getUserDirectory} from './keys';
 import {eraseLocalStore, openLocalStore} from './localStore';
@@ -127,7 +128,7 @@ export function createSession(services, {getNow = Date.now} = {}) {
     await storage.removeItem(SESSION_KEY);
     await tokenStore.setTokens(tokens);
     const store = await openStore(user.id);
-    await store?.updateDocument('user', record => ({...record, server: user}));
+    await store?.updateDocument('user', record => mergeServerDocument('user', record, user));
     await storage.setItem(SESSION_KEY, user.id);
     if (store) {
       startSession(store);

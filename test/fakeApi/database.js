@@ -8,9 +8,11 @@ export function createFakeDatabase({user, activities, cvProfile, reminders}) {
     cvProfile: {summary: '', qualifications: [], includedActivityIds: [], ...cvProfile},
     reminders: {settings: DEFAULT_REMINDER_SETTINGS, items: [], ...reminders},
   };
-  const documentVersions = {};
+  let documentVersions = {};
   let version = 1;
   let epoch = 'epoch-1';
+  // Unlike `version`, this does not go back on a restore.
+  let editCount = 0;
 
   function writeRow(id, activity) {
     version += 1;
@@ -21,7 +23,9 @@ export function createFakeDatabase({user, activities, cvProfile, reminders}) {
   function updateDocument(name, changes) {
     version += 1;
     documentVersions[name] = version;
-    documents[name] = {...documents[name], ...changes};
+    const isUserEdit = Object.keys(changes).some(field => field !== 'items');
+    const editedAt = isUserEdit ? new Date(++editCount).toISOString() : documents[name].editedAt;
+    documents[name] = {...documents[name], editedAt, ...changes};
     return documents[name];
   }
 
@@ -53,11 +57,17 @@ export function createFakeDatabase({user, activities, cvProfile, reminders}) {
     deleteActivity: id => writeRow(id, null),
     /** Returns a function that restores the database to its present state. */
     createBackup() {
-      const backup = {rows: [...rowsById.values()], documents: {...documents}, version};
+      const backup = {
+        rows: [...rowsById.values()],
+        documents: {...documents},
+        documentVersions: {...documentVersions},
+        version,
+      };
       return () => {
         rowsById.clear();
         backup.rows.forEach(row => rowsById.set(row.id, row));
         Object.assign(documents, backup.documents);
+        documentVersions = {...backup.documentVersions};
         version = backup.version;
         epoch = `${epoch}-restored`;
       };

@@ -27,7 +27,12 @@ async function getIncludedActivityIds() {
 
 describe('/cv-profile', () => {
   it('is empty for a new user', async () => {
-    expect((await client.get('/cv-profile')).body).toEqual({summary: '', qualifications: [], includedActivityIds: []});
+    expect((await client.get('/cv-profile')).body).toEqual({
+      summary: '',
+      qualifications: [],
+      includedActivityIds: [],
+      editedAt: null,
+    });
   });
 
   it('changes only the fields that are sent', async () => {

@@ -1,6 +1,7 @@
 import {z} from '@hono/zod-openapi';
 import {LIMITS} from 'cpd-rules';
 import {idSchema} from '../http/schemas.js';
+import {editedAtSchema, resentEditedAtSchema} from '../sync/documentEdits.js';
 
 const cvProfileShape = {
   summary: z.string().max(LIMITS.longTextLength),
@@ -8,6 +9,9 @@ const cvProfileShape = {
   includedActivityIds: z.array(idSchema).max(LIMITS.activitiesPerUser),
 };
 
-export const cvProfileSchema = z.object(cvProfileShape).openapi('CvProfile');
+export const cvProfileSchema = z.object({...cvProfileShape, editedAt: editedAtSchema}).openapi('CvProfile');
 
-export const cvProfileChangesSchema = z.object(cvProfileShape).partial().openapi('CvProfileChanges');
+export const cvProfileChangesSchema = z
+  .object({...cvProfileShape, editedAt: resentEditedAtSchema})
+  .partial()
+  .openapi('CvProfileChanges');

@@ -1,6 +1,7 @@
+import {resolveDocumentEdit} from '../sync/documentEdits.js';
 import {runUserTransaction} from '../users/userTransaction.js';
 
-const EMPTY_CV_PROFILE = {summary: '', qualifications: [], includedActivityIds: []};
+const EMPTY_CV_PROFILE = {summary: '', qualifications: [], includedActivityIds: [], editedAt: null};
 
 /**
  * The stored selection is filtered on reading, not on writing: a phone may select an activity whose evidence is still
@@ -19,10 +20,15 @@ export async function getCvProfile(dependencies, userId) {
 
 export function updateCvProfile(dependencies, userId, changes) {
   return runUserTransaction(dependencies, userId, async transaction => {
-    const {repositories} = transaction;
+    const {repositories, clock} = transaction;
     const storedProfile = (await repositories.cv.findCvProfile(userId)) ?? EMPTY_CV_PROFILE;
     const syncVersion = await repositories.sync.incrementSyncVersion(userId);
-    const cvProfile = {...storedProfile, ...changes, userId, syncVersion};
+    const cvProfile = {
+      ...storedProfile,
+      ...resolveDocumentEdit(storedProfile, changes, clock.now()),
+      userId,
+      syncVersion,
+    };
     await repositories.cv.upsertCvProfile(cvProfile);
     return omitUnqualifiedActivities(transaction, cvProfile);
   });

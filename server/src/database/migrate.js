@@ -7,7 +7,7 @@ import {createWorkerLogger} from '../jobs/workerLogger.js';
 
 const migrationFolder = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-function createMigrator(db) {
+export function createMigrator(db) {
   return new Migrator({db: db.withoutPlugins(), provider: new FileMigrationProvider({fs, path, migrationFolder})});
 }
 

@@ -1,6 +1,7 @@
 import {z} from '@hono/zod-openapi';
 import {REMINDER_KINDS, SHORTFALL_LEAD_DAY_OPTIONS} from 'cpd-rules';
 import {idSchema, timestampSchema} from '../http/schemas.js';
+import {editedAtSchema, resentEditedAtSchema} from '../sync/documentEdits.js';
 
 const MAX_REMINDER_COUNT = 200;
 const MAX_KEY_LENGTH = 120;
@@ -23,12 +24,17 @@ const reminderShape = {
 };
 
 export const remindersSchema = z
-  .object({settings: settingsSchema, items: z.array(z.object({id: idSchema, ...reminderShape}).openapi('Reminder'))})
+  .object({
+    settings: settingsSchema,
+    editedAt: editedAtSchema,
+    items: z.array(z.object({id: idSchema, ...reminderShape}).openapi('Reminder')),
+  })
   .openapi('Reminders');
 
 export const reminderChangesSchema = z
   .object({
     settings: settingsSchema,
+    editedAt: resentEditedAtSchema,
     items: z
       .array(z.object(reminderShape))
       .max(MAX_REMINDER_COUNT)

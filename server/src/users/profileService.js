@@ -1,5 +1,6 @@
 import {getLatestLocalDate} from 'cpd-rules';
 import {createValidationError} from '../http/ApiError.js';
+import {resolveDocumentEdit} from '../sync/documentEdits.js';
 import {runUserTransaction} from './userTransaction.js';
 
 export function updateProfile(dependencies, userId, changes) {
@@ -9,7 +10,8 @@ export function updateProfile(dependencies, userId, changes) {
       firstRegistrationDate: `firstRegistrationDate must be on or before ${today}, received ${changes.firstRegistrationDate}`,
     });
   }
-  return runUserTransaction(dependencies, userId, ({repositories}, user) =>
-    Object.keys(changes).length === 0 ? user : repositories.users.updateUser(userId, changes),
-  );
+  return runUserTransaction(dependencies, userId, ({repositories, clock}, user) => {
+    const columns = resolveDocumentEdit(user, changes, clock.now());
+    return Object.keys(columns).length === 0 ? user : repositories.users.updateUser(userId, columns);
+  });
 }

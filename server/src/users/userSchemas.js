@@ -1,6 +1,7 @@
 import {z} from '@hono/zod-openapi';
 import {DIVISIONS, LIMITS, normalizeRegistrationNo, PROFESSIONS, REGISTRATION_NO_PATTERN} from 'cpd-rules';
 import {calendarDateSchema, idSchema, timestampSchema} from '../http/schemas.js';
+import {editedAtSchema, resentEditedAtSchema} from '../sync/documentEdits.js';
 
 export const userSchema = z
   .object({
@@ -16,6 +17,7 @@ export const userSchema = z
     registrationExpiry: calendarDateSchema.nullable(),
     firstRegistrationDate: calendarDateSchema.nullable(),
     createdAt: timestampSchema,
+    editedAt: editedAtSchema,
   })
   .openapi('User');
 
@@ -35,6 +37,7 @@ export const profileChangesSchema = z
       .refine(text => REGISTRATION_NO_PATTERN.test(text), 'must be three letters followed by ten digits'),
     registrationExpiry: calendarDateSchema,
     firstRegistrationDate: calendarDateSchema.nullable(),
+    editedAt: resentEditedAtSchema,
   })
   .partial()
   .openapi('ProfileChanges');
