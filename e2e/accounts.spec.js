@@ -123,3 +123,19 @@ test('deleting the account erases it on the server and the phone', async ({page,
   await signIn(page, user);
   await expect(page.getByRole('alert')).toContainText('That email and password don’t match.');
 });
+
+test('a first sync that loses the connection finishes on reconnecting', async ({page, phone, api}) => {
+  const syncRoute = new Promise(resolve => page.route('**/api/sync*', resolve));
+  await phone.openApp({user: await api.createUser({activities: [{hours: 2}]}), isSynced: false});
+  await expect(page.getByText('Getting your logbook')).toBeVisible();
+  await expectAccessible(page);
+  await phone.goOffline();
+  await (await syncRoute).abort();
+  await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
+  await expectAccessible(page);
+
+  await page.unroute('**/api/sync*');
+  await phone.goOnline();
+
+  await expect(page.getByLabel('2 of 60 hours logged')).toBeVisible();
+});

@@ -87,3 +87,18 @@ test('each line of the audit check opens its fix', async ({page, phone, api}) =>
   await pressButton(page, /1 activity has no provider/);
   await expect(page.getByRole('textbox', {name: 'Title'})).toHaveValue('Practice management');
 });
+
+test('a summary that fails to print is made again on Retry', async ({page, phone, api}) => {
+  await openReports({page, phone}, {user: await api.createUser({activities: ACTIVITIES})});
+  const printRoute = new Promise(resolve => page.route('**/print-pdf', resolve, {times: 1}));
+
+  await pressButton(page, 'Export PDF');
+  await expect(page.getByText('Preparing your PDF…')).toBeVisible();
+  await expectAccessible(page);
+  await (await printRoute).fulfill({body: 'not a PDF'});
+  await expect(page.getByText('Couldn’t create the PDF')).toBeVisible();
+  await expectAccessible(page);
+  await pressButton(page, 'Retry');
+
+  await expect(page.getByText('Page 1 of 1')).toBeVisible();
+});
