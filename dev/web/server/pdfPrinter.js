@@ -1,5 +1,6 @@
 const {chromium} = require('@playwright/test');
 const {getChromiumLaunchOptions} = require('./chromium');
+const {setContentWithFonts} = require('./printFonts');
 
 /** Prints HTML to PDF. Chromium starts with the first `printPdf` call and stays open until `close`. */
 function createPdfPrinter() {
@@ -14,9 +15,9 @@ function createPdfPrinter() {
   /** Resolves to the PDF's bytes. The HTML's `@page` rule sets the margins and overrides the A4 default. */
   async function printPdf(html) {
     const browser = await getBrowser();
-    const page = await browser.newPage({javaScriptEnabled: false, offline: true});
+    const page = await browser.newPage({javaScriptEnabled: false, offline: true, bypassCSP: true});
     try {
-      await page.setContent(html);
+      await setContentWithFonts(page, html);
       return await page.pdf({format: 'A4', preferCSSPageSize: true, printBackground: true});
     } finally {
       await page.close();
