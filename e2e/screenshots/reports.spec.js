@@ -91,6 +91,10 @@ test('a phone before its first pull', async ({page, phone, api, capture}) => {
   await openReports({page, phone}, {user: await api.createUser(), isSynced: false});
   await capture('not-pulled');
   await pressButton(page, 'Export PDF');
-  await expect(page.getByText('Your logbook is still downloading')).toBeVisible();
+  await expect(page.getByText('Your logbook hasn’t reached this phone')).toBeVisible();
   await capture('preview-not-pulled');
+  await page.route('**/api/sync*', () => {});
+  await pressButton(page, 'Retry');
+  await expect(page.getByText('Your logbook is still downloading')).toBeVisible();
+  await capture('preview-pulling');
 });

@@ -2,19 +2,10 @@ import {useScrollToTop} from '@react-navigation/native';
 import {sumHours} from 'cpd-rules';
 import {useCallback, useEffect, useRef} from 'react';
 import {FlatList, View} from 'react-native';
-import {
-  IconButton,
-  PullToRefresh,
-  Screen,
-  SearchBar,
-  TabHeader,
-  Text,
-  useSnackbar,
-  useSnackbarHeight,
-} from '../components';
+import {IconButton, PullToRefresh, Screen, SearchBar, TabHeader, Text, useSnackbarHeight} from '../components';
 import {activityStrings} from '../strings/activities';
 import {commonStrings} from '../strings/common';
-import {useActivities, useHasPulled, useLogbook} from '../sync';
+import {useActivities, useHasPulled, useManualSync} from '../sync';
 import {createStylesHook, spacing} from '../theme';
 import {ActivityListEmptyState} from './ActivityListEmptyState';
 import {ActivityListHeader} from './ActivityListHeader';
@@ -27,9 +18,8 @@ const RENDERED_WINDOW_SIZE = 5;
 
 export function ActivitiesScreen({navigation}) {
   const styles = useStyles();
-  const showSnackbar = useSnackbar();
   const snackbarHeight = useSnackbarHeight();
-  const {sync} = useLogbook();
+  const refreshActivities = useManualSync(activityStrings.refreshFailed);
   const hasPulled = useHasPulled();
   const hasActivities = useActivities().length > 0;
   const list = useActivityFilters();
@@ -42,12 +32,6 @@ export function ActivitiesScreen({navigation}) {
   }, [filters, searchText]);
 
   const openActivity = useCallback(activityId => navigation.navigate('ActivityDetail', {activityId}), [navigation]);
-
-  async function refreshActivities() {
-    if (!(await sync())) {
-      showSnackbar(activityStrings.refreshFailed);
-    }
-  }
 
   const header = (
     <>

@@ -4,7 +4,7 @@ import {activityStrings} from '../strings/activities';
 import {commonStrings} from '../strings/common';
 import {formatCycleYears} from '../strings/format';
 import {CATEGORY_LABELS} from '../strings/labels';
-import {useActivities, useHasPulled, useIsFirstPullRunning, useLogbook} from '../sync';
+import {useActivities, useHasPulled, useIsFirstPullRunning, useManualSync} from '../sync';
 import {ALL_CYCLES} from './useActivityFilters';
 
 function AddButton() {
@@ -14,14 +14,14 @@ function AddButton() {
 
 function FirstSyncState() {
   const isSyncing = useIsFirstPullRunning();
-  const {sync} = useLogbook();
+  const runManualSync = useManualSync();
   const {title, message} = activityStrings.firstSync;
   return isSyncing ? (
     <SkeletonList rowCount={6} />
   ) : (
     <EmptyState icon="cloud-off-outline" tone="warning" title={title} message={message}>
       <AddButton />
-      <Button label={commonStrings.retry} variant="tonal" onPress={sync} />
+      <Button label={commonStrings.retry} variant="tonal" onPress={runManualSync} />
     </EmptyState>
   );
 }

@@ -12,7 +12,7 @@ afterEach(() => jest.useRealTimers());
 
 test('the CV cannot be edited before the first pull', async () => {
   await openCvEditor({hasPulled: false, isOnline: false});
-  expect(screen.getByText('Your logbook is still downloading')).toBeOnTheScreen();
+  expect(screen.getByText('Your logbook hasn’t reached this phone')).toBeOnTheScreen();
 });
 
 describe('the summary', () => {

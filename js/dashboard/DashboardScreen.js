@@ -21,7 +21,7 @@ import {ReminderBanners} from '../reminders/ReminderBanners';
 import {UnverifiedCodeCard} from '../scan/UnverifiedCodeCard';
 import {commonStrings} from '../strings/common';
 import {dashboardStrings} from '../strings/dashboard';
-import {useActivities, useHasPulled, useIsFirstPullRunning, useIsOnline, useLogbook} from '../sync';
+import {useActivities, useHasPulled, useIsFirstPullRunning, useIsOnline, useManualSync} from '../sync';
 import {CategoryCard} from './CategoryCard';
 import {ClosedCycleCards} from './ClosedCycleCards';
 import {DashboardHero} from './DashboardHero';
@@ -140,7 +140,7 @@ export function DashboardScreen() {
   const hasPulled = useHasPulled();
   const isOnline = useIsOnline();
   const isSyncing = useIsFirstPullRunning();
-  const {sync} = useLogbook();
+  const runManualSync = useManualSync();
   const {loading, unavailable} = dashboardStrings.firstSync;
 
   return (
@@ -152,11 +152,11 @@ export function DashboardScreen() {
           placeholder={isSyncing ? loading : unavailable}
         />
       }
-      refreshControl={<PullToRefresh isOnHero onRefresh={() => sync()} />}>
+      refreshControl={<PullToRefresh isOnHero onRefresh={runManualSync} />}>
       {hasPulled ? (
         <OverviewContent progress={progress} isOnline={isOnline} />
       ) : (
-        <FirstSyncContent isSyncing={isSyncing} onRetry={() => sync()} />
+        <FirstSyncContent isSyncing={isSyncing} onRetry={runManualSync} />
       )}
       <RecentActivities cycle={cycle} />
     </Screen>

@@ -143,3 +143,9 @@ describe('registration renewal', () => {
     expect(screen.queryByText('Have you renewed your registration?')).toBeNull();
   });
 });
+
+test('a Retry of the first sync that fails says so', async () => {
+  await renderDashboard({isOnline: false, hasPulled: false});
+  await pressButton('Retry');
+  expect(screen.getByText(/^Couldn’t sync/)).toBeOnTheScreen();
+});

@@ -1,26 +1,23 @@
 import {Button, EmptyState, Header, Screen} from '../components';
 import {commonStrings} from '../strings/common';
 import {reportStrings} from '../strings/reports';
-import {useHasPulled, useIsFirstPullRunning, useLogbook} from '../sync';
+import {useHasPulled, useIsFirstPullRunning, useManualSync} from '../sync';
 
-const strings = reportStrings.summaryPreview;
+const RUNNING_STATE = {icon: 'cloud-download-outline', ...reportStrings.firstPull.running};
+const STOPPED_STATE = {icon: 'cloud-off-outline', tone: 'warning', ...reportStrings.firstPull.stopped};
 
 /** Renders `children` once this phone has pulled the whole logbook. Until then, an export could omit activities. */
 export function FirstPullGate({title, children}) {
-  const {sync} = useLogbook();
+  const runManualSync = useManualSync();
   const hasPulled = useHasPulled();
-  const isSyncing = useIsFirstPullRunning();
+  const isRunning = useIsFirstPullRunning();
   if (hasPulled) {
     return children;
   }
   return (
     <Screen header={<Header title={title} />}>
-      <EmptyState
-        icon="cloud-download-outline"
-        tone="warning"
-        title={strings.notPulledTitle}
-        message={strings.notPulledMessage}>
-        <Button label={commonStrings.retry} isBusy={isSyncing} onPress={sync} />
+      <EmptyState {...(isRunning ? RUNNING_STATE : STOPPED_STATE)}>
+        <Button label={commonStrings.retry} isBusy={isRunning} onPress={runManualSync} />
       </EmptyState>
     </Screen>
   );

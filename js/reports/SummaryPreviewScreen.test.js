@@ -121,7 +121,7 @@ describe('completeness', () => {
     const activities = [buildActivity({title: 'Only on the server'})];
     const {services, setOnline} = await openReports({isOnline: false, hasPulled: false, activities});
     await pressButton('Export PDF');
-    expect(screen.getByText('Your logbook is still downloading')).toBeOnTheScreen();
+    expect(screen.getByText('Your logbook hasn’t reached this phone')).toBeOnTheScreen();
     expect(services.pdfGenerator.getCalls()).toEqual([]);
 
     const resumeConversions = pauseConversions(services);
@@ -130,6 +130,19 @@ describe('completeness', () => {
     await findShareButton();
 
     expect(getPrintedHtml(services)).toContain('Only on the server');
+  });
+
+  test('says that a running first pull is still downloading', async () => {
+    await openReports({hasPulled: false, routes: {'GET /sync': waitForever}});
+    await pressButton('Export PDF');
+    expect(screen.getByText('Your logbook is still downloading')).toBeOnTheScreen();
+  });
+
+  test('says so when Retry of the first pull fails', async () => {
+    await openReports({isOnline: false, hasPulled: false});
+    await pressButton('Export PDF');
+    await pressButton('Retry');
+    expect(screen.getByText(/^Couldn’t sync/)).toBeOnTheScreen();
   });
 
   test('names what is not backed up, and leads to the audit check', async () => {

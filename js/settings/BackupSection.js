@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {ActivityIndicator} from 'react-native';
 import {useSyncProblems} from '../activities/useSyncProblems';
 import {useAccountAction} from '../auth/useAccountAction';
-import {ListCard, ListRow, SectionHeader, useSnackbar} from '../components';
+import {ListCard, ListRow, SectionHeader} from '../components';
 import {useUnverifiedCodes} from '../scan/useUnverifiedCodes';
 import {SpreadsheetExportRow} from '../spreadsheet/SpreadsheetExportRow';
 import {formatUnsyncedWork, settingsStrings} from '../strings/settings';
 import {syncProblemStrings} from '../strings/syncProblems';
-import {useLogbook, useSyncStatus} from '../sync';
+import {useManualSync, useSyncStatus} from '../sync';
 import {useTheme} from '../theme';
 
 const strings = settingsStrings.backup;
@@ -23,8 +23,11 @@ function getStatusRow({isOnline, isSyncing, hasPulled, pendingChangeCount, pendi
     const subtitle = isSyncing ? strings.sending : strings.waitingToRetry;
     return {icon: 'cloud-upload-outline', title: strings.waiting(pendingWork), subtitle};
   }
+  if (!hasPulled && isSyncing) {
+    return {icon: 'cloud-download-outline', title: strings.pulling, subtitle: strings.pullingAdvice};
+  }
   if (!hasPulled) {
-    return {icon: 'cloud-download-outline', title: strings.notPulled, subtitle: strings.notPulledAdvice};
+    return {icon: 'cloud-off-outline', tone: 'warning', title: strings.notPulled, subtitle: strings.notPulledAdvice};
   }
   if (needsAttention) {
     return null;
@@ -35,11 +38,7 @@ function getStatusRow({isOnline, isSyncing, hasPulled, pendingChangeCount, pendi
 
 function SyncNowRow({lastSyncedAt}) {
   const {colors} = useTheme();
-  const {sync} = useLogbook();
-  const showSnackbar = useSnackbar();
-  const {mutate, isPending} = useAccountAction(() => sync(), {
-    onSuccess: isComplete => !isComplete && showSnackbar(strings.syncFailed),
-  });
+  const {mutate, isPending} = useAccountAction(useManualSync());
   return (
     <ListRow
       icon="sync"

@@ -38,6 +38,11 @@ describe('backup', () => {
     expect(screen.queryByText('Everything is backed up')).toBeNull();
   });
 
+  test('does not call a failed first sync a download', async () => {
+    await renderSettings({hasPulled: false, isOnline: false});
+    expect(screen.getByText('Your logbook hasn’t reached this phone')).toBeOnTheScreen();
+  });
+
   test('leads to a rejected change', async () => {
     const activity = buildActivity({syncState: 'rejected', syncError: {code: 'activity_limit_reached'}});
     await renderSettings({activities: [activity], rowName: /1 item couldn’t be backed up/});

@@ -21,6 +21,7 @@ export const commonStrings = {
   noNetwork: 'No network. Check your connection and try again.',
   rateLimited: 'That’s too many tries for now. Wait a few minutes and try again.',
   serverUnavailable: 'Cuspid isn’t responding right now. Try again in a moment.',
+  syncFailed: 'Couldn’t sync. Check your connection and try again.',
   storageFailed: 'Your phone couldn’t save this. It may be out of storage: free up some space and try again.',
   discard: {
     title: 'Discard your changes?',

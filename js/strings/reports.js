@@ -135,10 +135,19 @@ export const reportStrings = {
     save: 'Save and continue',
   },
 
+  firstPull: {
+    running: {
+      title: 'Your logbook is still downloading',
+      message: 'This will continue as soon as all your activities are on this phone.',
+    },
+    stopped: {
+      title: 'Your logbook hasn’t reached this phone',
+      message: 'A PDF made now could be missing activities. Check your connection and try again.',
+    },
+  },
+
   summaryPreview: {
     title: cycle => `CPD summary ${formatCycleYears(cycle)}`,
-    notPulledTitle: 'Your logbook is still downloading',
-    notPulledMessage: 'A PDF made now could be missing activities. Connect once so this phone has them all.',
     notSynced: lastSyncedAt =>
       `Includes everything on this phone. If you use another, its changes since ${formatRecentInstant(lastSyncedAt)} are missing.`,
     syncFindings: syncFindings => syncFindings.map(finding => `${findings[finding.kind](finding).title}.`).join(' '),

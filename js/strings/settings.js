@@ -28,14 +28,15 @@ export const settingsStrings = {
     sending: 'Backing up now…',
     waitingOffline: 'Safe on this phone until you’re back online',
     waitingToRetry: 'Safe on this phone. Cuspid will keep trying.',
-    notPulled: 'Your logbook is still downloading',
-    notPulledAdvice: 'Stay connected to get it all on this phone',
+    pulling: 'Your logbook is still downloading',
+    pullingAdvice: 'Stay connected to get it all on this phone',
+    notPulled: 'Your logbook hasn’t reached this phone',
+    notPulledAdvice: 'Check your connection. Cuspid will keep trying.',
     problemAdvice: 'See why, and fix it',
     unverifiedCodes: count => `${formatCount(count, 'scanned code')} not logged yet`,
     unverifiedCodesAdvice: 'Finish logging from the dashboard',
     syncNow: 'Sync now',
     lastSynced: instant => `Last synced ${formatRecentInstant(instant)}`,
-    syncFailed: 'Couldn’t sync. Check your connection and try again.',
   },
 
   account: {
@@ -127,7 +128,7 @@ export const settingsStrings = {
     message: 'Your profile, activities, evidence and CV are erased for good, and your course bookings are cancelled.',
     exportTitle: 'Export your records first',
     exportAdvice: 'You need to keep CPD records for five years, in case you’re audited.',
-    notPulled: 'Your logbook is still downloading, so some cycles may be missing here.',
+    notPulled: 'Your logbook hasn’t reached this phone yet, so some cycles may be missing here.',
     exportCycle: cycle => `Export ${formatCycleYears(cycle)}`,
     cycleContents: ({activityCount, fileCount}) =>
       fileCount > 0
