@@ -31,3 +31,8 @@ export function calculateRequiredHours(cycle, user) {
     isProRated: monthsRemaining > 0 && monthsRemaining < cycleMonths,
   };
 }
+
+/** Such an activity still counts towards its cycle; the app and the summary point it out. */
+export function isBeforeFirstRegistration(activity, {firstRegistrationDate}) {
+  return Boolean(firstRegistrationDate) && activity.endDate < firstRegistrationDate;
+}

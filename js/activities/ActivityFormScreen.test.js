@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {addDays, LIMITS} from 'cpd-rules';
 import {attachFiles, PREVIOUS_CYCLE, renderActivityList, TODAY} from '../../test/activityScreens';
-import {buildActivity} from '../../test/builders';
+import {buildActivity, buildUser} from '../../test/builders';
 import {waitForever} from '../../test/fakeApi';
 import {flushPromises, renderApp} from '../../test/renderApp';
 import {enterText, pressButton, pickDate} from '../../test/userActions';
@@ -251,4 +251,15 @@ test('a full logbook says so before anything is typed, and refuses the save', as
 
   expect(queryFormHeading()).toBeOnTheScreen();
   expect(api.getRequests('POST /activities')).toEqual([]);
+});
+
+describe('a user who first registered during the cycle', () => {
+  beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-11T09:00:00+11:00'), advanceTimers: true}));
+  afterEach(() => jest.useRealTimers());
+
+  test('is warned of an earlier date', async () => {
+    const {services} = await renderForm({user: buildUser({firstRegistrationDate: '2026-12-15'})});
+    await pickDate(services, 'Start date', '2026-12-14');
+    expect(screen.getByText(/^You first registered on 15 Dec 2026/)).toBeOnTheScreen();
+  });
 });

@@ -1,16 +1,28 @@
-import {EARLIEST_ACTIVITY_DATE} from 'cpd-rules';
+import {EARLIEST_ACTIVITY_DATE, isBeforeFirstRegistration} from 'cpd-rules';
 import {useFormState, useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {DateField, FieldError, Text} from '../components';
 import {activityFormStrings} from '../strings/activityForm';
+import {useUser} from '../sync';
 import {spacing} from '../theme';
 import {useEarlierCycleLookup} from './useEarlierCycleLookup';
+
+/** Returns what is unusual about how an activity that ends on `endDate` counts, or null. */
+function useEndDateHint(endDate) {
+  const user = useUser();
+  const earlierCycle = useEarlierCycleLookup()(endDate);
+  if (earlierCycle) {
+    return activityFormStrings.earlierCycleHint(earlierCycle);
+  }
+  return isBeforeFirstRegistration({endDate}, user)
+    ? activityFormStrings.beforeRegistrationHint(user.firstRegistrationDate)
+    : null;
+}
 
 /** The start and end dates: side by side where they fit, with one error or hint below them. */
 export function DateFields({form: {control, getValues, setValue, trigger}, latestDate, isReadOnly}) {
   const {errors} = useFormState({control, name: ['startDate', 'endDate']});
-  const findEarlierCycle = useEarlierCycleLookup();
-  const earlierCycle = findEarlierCycle(useWatch({control, name: 'endDate'}));
+  const hint = useEndDateHint(useWatch({control, name: 'endDate'}));
   const error = errors.startDate ?? errors.endDate;
 
   // The maximum hours depend on the dates.
@@ -48,9 +60,9 @@ export function DateFields({form: {control, getValues, setValue, trigger}, lates
         />
       </View>
       {error && <FieldError message={error.message} />}
-      {!error && earlierCycle && (
+      {!error && hint && (
         <Text variant="caption" tone="warning">
-          {activityFormStrings.earlierCycleHint(earlierCycle)}
+          {hint}
         </Text>
       )}
     </View>

@@ -1,8 +1,10 @@
+import {calculateLoggedHours, isBeforeFirstRegistration} from 'cpd-rules';
 import {StyleSheet, View} from 'react-native';
 import {Card, Divider, ProgressBar, Text} from '../components';
 import {dashboardStrings} from '../strings/dashboard';
 import {formatNumber} from '../strings/format';
 import {CATEGORY_LONG_LABELS} from '../strings/labels';
+import {useActivities, useUser} from '../sync';
 import {spacing} from '../theme';
 
 function CategoryBar({category, loggedHours, targetHours, targetText, remainingText}) {
@@ -28,10 +30,14 @@ function CategoryBar({category, loggedHours, targetHours, targetText, remainingT
 }
 
 /** Hours by category, followed by whatever explains the ring's figures. */
-export function CategoryCard({progress}) {
+export function CategoryCard({cycle, progress}) {
+  const user = useUser();
+  const preRegistrationActivities = useActivities().filter(activity => isBeforeFirstRegistration(activity, user));
+  const preRegistrationHours = calculateLoggedHours(preRegistrationActivities, cycle).totalHours;
   const notes = [
     progress.countedHours < progress.totalHours && dashboardStrings.countedHours(progress),
     progress.isProRated && dashboardStrings.estimate(progress),
+    preRegistrationHours > 0 && dashboardStrings.beforeRegistration(preRegistrationHours),
   ].filter(Boolean);
 
   return (

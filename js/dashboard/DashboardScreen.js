@@ -109,7 +109,7 @@ function FirstSyncContent({isSyncing, onRetry}) {
 }
 
 /** Any number of cards can apply at once, so only hours at risk and a closed cycle come before the category figures. */
-function OverviewContent({progress, isOnline}) {
+function OverviewContent({cycle, progress, isOnline}) {
   const isShort = useIsShortWindow();
   const isEmpty = progress.activityCount === 0;
   return (
@@ -125,7 +125,7 @@ function OverviewContent({progress, isOnline}) {
       <UnverifiedCodeCard />
       <ClosedCycleCards />
       {isEmpty && isShort && <EmptyLogbookCard />}
-      <CategoryCard progress={progress} />
+      <CategoryCard cycle={cycle} progress={progress} />
       {!isOnline && <Banner tone="warning" icon="cloud-off-outline" message={dashboardStrings.offline} />}
       <EndedBookingCard />
       <RenewalCard />
@@ -154,7 +154,7 @@ export function DashboardScreen() {
       }
       refreshControl={<PullToRefresh isOnHero onRefresh={runManualSync} />}>
       {hasPulled ? (
-        <OverviewContent progress={progress} isOnline={isOnline} />
+        <OverviewContent cycle={cycle} progress={progress} isOnline={isOnline} />
       ) : (
         <FirstSyncContent isSyncing={isSyncing} onRetry={runManualSync} />
       )}

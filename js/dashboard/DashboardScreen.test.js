@@ -57,6 +57,11 @@ describe('progress', () => {
     expect(screen.getByText('Hours met')).toBeOnTheScreen();
   });
 
+  test('hours from before first registration are named', async () => {
+    await renderDashboard({activities: buildActivities(10, 4), user: {firstRegistrationDate: '2026-06-15'}});
+    expect(screen.getByText('Your total includes 10 h from before you first registered.')).toBeOnTheScreen();
+  });
+
   test('a pro-rated requirement is called an estimate', async () => {
     await renderDashboard({user: {firstRegistrationDate: '2027-01-04'}});
     expect(screen.getByText(/^39 hours is an estimate/)).toBeOnTheScreen();

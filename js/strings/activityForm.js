@@ -18,6 +18,8 @@ export const activityFormStrings = {
   startDate: 'Start date',
   endDate: 'End date',
   earlierCycleHint: cycle => `These hours count towards your ${formatCycleYears(cycle)} cycle, not the current one.`,
+  beforeRegistrationHint: date =>
+    `You first registered on ${formatDate(date)}. These hours are added to your total, but the Board may not count them.`,
   hours: 'Hours',
   decreaseHours: 'Subtract a quarter hour',
   increaseHours: 'Add a quarter hour',

@@ -19,6 +19,7 @@ export const dashboardStrings = {
     `${formatNumber(countedHours)} of your ${formatNumber(totalHours)} logged hours count, because only ${formatHours(nonClinicalCapHours)} can be non-clinical.`,
   estimate: ({requiredHours, monthsRemaining, cycleMonths}) =>
     `${formatCount(requiredHours, 'hour')} is an estimate: you’re registered for ${monthsRemaining} of this cycle’s ${cycleMonths} months.`,
+  beforeRegistration: hours => `Your total includes ${formatHours(hours)} from before you first registered.`,
   clinicalTarget: hours => `of ${formatHours(hours)}`,
   nonClinicalTarget: hours => `of up to ${formatHours(hours)}`,
   clinicalRemaining: hours => (hours > 0 ? `${formatHours(hours)} to go` : 'Minimum met'),

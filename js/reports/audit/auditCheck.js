@@ -1,5 +1,4 @@
-import {isActivityInRange, normalizeSearchText} from 'cpd-rules';
-import {isBeforeFirstRegistration} from '../summary/summaryReport';
+import {isActivityInRange, isBeforeFirstRegistration, normalizeSearchText} from 'cpd-rules';
 
 /**
  * @typedef {object} Finding

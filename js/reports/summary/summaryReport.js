@@ -1,4 +1,11 @@
-import {calculateLoggedHours, calculateProgress, isActivityInRange, listRegistrationYears, sumHours} from 'cpd-rules';
+import {
+  calculateLoggedHours,
+  calculateProgress,
+  isActivityInRange,
+  isBeforeFirstRegistration,
+  listRegistrationYears,
+  sumHours,
+} from 'cpd-rules';
 
 const ORDER_FIELDS = ['startDate', 'endDate', 'createdAt', 'id'];
 
@@ -29,10 +36,6 @@ function createRow(activity, index) {
 
 export function countEvidenceFiles(activities) {
   return activities.reduce((total, activity) => total + activity.evidence.length, 0);
-}
-
-export function isBeforeFirstRegistration(activity, {firstRegistrationDate}) {
-  return Boolean(firstRegistrationDate) && activity.endDate < firstRegistrationDate;
 }
 
 /** Collects everything that the summary PDF prints for `cycle`. `activities` may span several cycles. */
