@@ -100,7 +100,7 @@ export function ActivityForm({activity, isDeleted = false, initialValues, previo
       footer={
         <>
           {activity && <ConflictNotice activity={activity} isDeleted={isDeleted} isHidden={isSaving || isDeleting} />}
-          <ButtonRow>
+          <ButtonRow isLastDominant>
             <Button label={commonStrings.cancel} variant="tonal" onPress={navigation.goBack} />
             <Button
               label={isSavedAsNew ? syncProblemStrings.orphaned.saveAsNew : commonStrings.save}
