@@ -17,6 +17,7 @@ import {
   useIsShortWindow,
 } from '../components';
 import {EndedBookingCard} from '../courses/EndedBookingCard';
+import {NotificationInvitation} from '../reminders/NotificationInvitation';
 import {ReminderBanners} from '../reminders/ReminderBanners';
 import {UnverifiedCodeCard} from '../scan/UnverifiedCodeCard';
 import {commonStrings} from '../strings/common';
@@ -90,7 +91,7 @@ function RecentActivities({cycle}) {
 }
 
 /** Until this phone's first complete pull the totals would be too low, so no figure shows. */
-function FirstSyncContent({isSyncing, onRetry}) {
+function FirstSyncContent({cycle, isSyncing, onRetry}) {
   return (
     <>
       <LoggingButtons />
@@ -104,11 +105,15 @@ function FirstSyncContent({isSyncing, onRetry}) {
           actions={[{label: commonStrings.retry, onPress: onRetry}]}
         />
       )}
+      <RecentActivities cycle={cycle} />
     </>
   );
 }
 
-/** Any number of cards can apply at once, so only hours at risk and a closed cycle come before the category figures. */
+/**
+ * Any number of cards can apply at once, so only hours at risk and a closed cycle come before the category figures, and
+ * only cards with a deadline before the activities.
+ */
 function OverviewContent({cycle, progress, isOnline}) {
   const isShort = useIsShortWindow();
   const isEmpty = progress.activityCount === 0;
@@ -130,6 +135,8 @@ function OverviewContent({cycle, progress, isOnline}) {
       <EndedBookingCard />
       <RenewalCard />
       <ReminderBanners />
+      <RecentActivities cycle={cycle} />
+      <NotificationInvitation />
       <ConfirmEmailCard />
     </>
   );
@@ -156,9 +163,8 @@ export function DashboardScreen() {
       {hasPulled ? (
         <OverviewContent cycle={cycle} progress={progress} isOnline={isOnline} />
       ) : (
-        <FirstSyncContent isSyncing={isSyncing} onRetry={runManualSync} />
+        <FirstSyncContent cycle={cycle} isSyncing={isSyncing} onRetry={runManualSync} />
       )}
-      <RecentActivities cycle={cycle} />
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import {Banner, useSaveErrorHandler} from '../components';
 import {useElapsedCount} from '../services/useElapsedCount';
 import {useToday} from '../services/useToday';
 import {reminderStrings as strings} from '../strings/reminders';
-import {useActivities, useLocalValue, useReminders} from '../sync';
 import {openReminder} from './reminderDestination';
 import {planReminders} from './reminderPlan';
 import {useNotificationPermission} from './useNotificationPermission';
@@ -45,34 +44,7 @@ function DueReminderBanners() {
     ));
 }
 
-function PermissionInvitation({onAccept}) {
-  const handleSaveError = useSaveErrorHandler();
-  const hasActivities = useActivities().length > 0;
-  const hasEnabledReminder = Object.values(useReminders().settings).includes(true);
-  const [isDeclined, setIsDeclined] = useLocalValue('isNotificationInvitationDeclined', false);
-  if (!hasActivities || !hasEnabledReminder || isDeclined) {
-    return null;
-  }
-  return (
-    <Banner
-      icon="bell-outline"
-      title={strings.permission.title}
-      message={strings.permission.message}
-      actions={[
-        {label: strings.permission.allow, onPress: onAccept},
-        {label: strings.permission.postpone, onPress: () => setIsDeclined(true).catch(handleSaveError)},
-      ]}
-    />
-  );
-}
-
-/** While notifications are off: the reminders that are due, and one invitation to turn notifications on. */
+/** The reminders that are due, while notifications are off. */
 export function ReminderBanners() {
-  const {isOff, canAsk, requestPermission} = useNotificationPermission();
-  return (
-    <>
-      {isOff && <DueReminderBanners />}
-      {canAsk && <PermissionInvitation onAccept={requestPermission} />}
-    </>
-  );
+  return useNotificationPermission().isOff && <DueReminderBanners />;
 }
