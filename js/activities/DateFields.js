@@ -11,12 +11,12 @@ import {useEarlierCycleLookup} from './useEarlierCycleLookup';
 function useEndDateHint(endDate) {
   const user = useUser();
   const earlierCycle = useEarlierCycleLookup()(endDate);
-  if (earlierCycle) {
-    return activityFormStrings.earlierCycleHint(earlierCycle);
-  }
-  return isBeforeFirstRegistration({endDate}, user)
-    ? activityFormStrings.beforeRegistrationHint(user.firstRegistrationDate)
-    : null;
+  const sentences = [
+    earlierCycle && activityFormStrings.earlierCycleHint(earlierCycle),
+    isBeforeFirstRegistration({endDate}, user) &&
+      activityFormStrings.beforeRegistrationHint(user.firstRegistrationDate),
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
 }
 
 /** The start and end dates: side by side where they fit, with one error or hint below them. */
