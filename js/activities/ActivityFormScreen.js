@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
+import {useHideSnackbar} from '../components';
 import {ActivityForm} from './ActivityForm';
 import {MissingActivityScreen} from './MissingActivityScreen';
 import {useRetainedActivity} from './useRetainedActivity';
@@ -35,5 +36,8 @@ function ActivityCreator({initialValues}) {
 
 /** Edits the activity `activityId`, or adds one that starts from `initialValues` (any activity fields, or `courseId`). */
 export function ActivityFormScreen({route: {params: {activityId, initialValues = {}} = {}}}) {
+  const hideSnackbar = useHideSnackbar();
+  // The previous form's "Activity saved" must not show over this one.
+  useEffect(hideSnackbar, [hideSnackbar]);
   return activityId ? <ActivityEditor activityId={activityId} /> : <ActivityCreator initialValues={initialValues} />;
 }

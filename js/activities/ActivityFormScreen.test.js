@@ -253,13 +253,18 @@ test('a full logbook says so before anything is typed, and refuses the save', as
   expect(api.getRequests('POST /activities')).toEqual([]);
 });
 
-describe('a user who first registered during the cycle', () => {
-  beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-11T09:00:00+11:00'), advanceTimers: true}));
-  afterEach(() => jest.useRealTimers());
+test('a date before first registration gets a warning', async () => {
+  const {services} = await renderForm({user: buildUser({firstRegistrationDate: TODAY})});
+  await pickDate(services, 'Start date', addDays(TODAY, -1));
+  expect(screen.getByText(new RegExp(`You first registered on ${formatDate(TODAY)}`))).toBeOnTheScreen();
+});
 
-  test('is warned of an earlier date', async () => {
-    const {services} = await renderForm({user: buildUser({firstRegistrationDate: '2026-12-15'})});
-    await pickDate(services, 'Start date', '2026-12-14');
-    expect(screen.getByText(/^You first registered on 15 Dec 2026/)).toBeOnTheScreen();
-  });
+test('the previous activity’s saved message does not show over a new form', async () => {
+  await renderFilledForm();
+  await pressButton('Save');
+  expect(screen.getByText('Activity saved')).toBeOnTheScreen();
+
+  await pressButton('Add manually');
+
+  expect(screen.queryByText('Activity saved')).toBeNull();
 });

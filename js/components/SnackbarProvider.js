@@ -9,11 +9,17 @@ const DURATION_WITH_ACTION_MS = 8000;
 const TAB_BAR_CLEARANCE = 76;
 
 const SnackbarContext = createContext(null);
+const HideSnackbarContext = createContext(null);
 const SnackbarHeightContext = createContext(0);
 
 /** Returns `showSnackbar(message, action?)`, where `action` is `{label, onPress}`. */
 export function useSnackbar() {
   return useContext(SnackbarContext);
+}
+
+/** Returns `hideSnackbar()`, for when the message no longer describes what is on screen. */
+export function useHideSnackbar() {
+  return useContext(HideSnackbarContext);
 }
 
 /** Returns the visible snackbar's height, or 0, so that a floating button can move above it. */
@@ -46,15 +52,22 @@ export function SnackbarProvider({children}) {
     setSnackbar(previous => ({id: previous.id + 1, content: {message, action}}));
   }, []);
 
+  const hideSnackbar = useCallback(
+    () => setSnackbar(previous => (previous.content ? {...previous, content: null} : previous)),
+    [],
+  );
+
   // The key restarts the timer when one message replaces another.
   return (
     <SnackbarContext.Provider value={showSnackbar}>
-      <SnackbarHeightContext.Provider value={content ? height : 0}>{children}</SnackbarHeightContext.Provider>
+      <HideSnackbarContext.Provider value={hideSnackbar}>
+        <SnackbarHeightContext.Provider value={content ? height : 0}>{children}</SnackbarHeightContext.Provider>
+      </HideSnackbarContext.Provider>
       {content && (
         <SnackbarMessage
           key={id}
           {...content}
-          onDismiss={() => setSnackbar({id, content: null})}
+          onDismiss={hideSnackbar}
           onLayout={event => setHeight(event.nativeEvent.layout.height)}
         />
       )}

@@ -30,7 +30,7 @@ export {Screen} from './Screen';
 export {SearchBar} from './SearchBar';
 export {Sheet} from './Sheet';
 export {Skeleton, SkeletonList} from './Skeleton';
-export {SnackbarProvider, useSnackbar, useSnackbarHeight} from './SnackbarProvider';
+export {SnackbarProvider, useHideSnackbar, useSnackbar, useSnackbarHeight} from './SnackbarProvider';
 export {SwitchRow} from './SwitchRow';
 export {Text} from './Text';
 export {TextCard} from './TextCard';

@@ -1,8 +1,8 @@
 import {NavigationContainer} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {signedOutScreens} from '../auth/screens';
 import {SignInLinkHandler} from '../auth/SignInLinkHandler';
-import {ModalHost} from '../components';
+import {ModalHost, useHideSnackbar} from '../components';
 import {StoreErrorScreen, useSession} from '../sync';
 import {useTheme} from '../theme';
 import {createNavigationTheme} from '../theme/libraryThemes';
@@ -16,6 +16,13 @@ export function RootNavigator() {
   const {status} = useSession();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const hideSnackbar = useHideSnackbar();
+
+  useEffect(() => {
+    if (status === 'signed_out') {
+      hideSnackbar();
+    }
+  }, [status, hideSnackbar]);
 
   if (status === 'loading') {
     return <LaunchView />;

@@ -86,6 +86,16 @@ describe('signing out', () => {
     expect(await services.storage.getAllKeys()).toEqual([]);
   });
 
+  test('removes a message that was showing', async () => {
+    await renderSettings({isOnline: false, rowName: /^Sync now/});
+    expect(screen.getByText(/^Couldn’t sync/)).toBeOnTheScreen();
+
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+
+    expect(screen.queryByText(/^Couldn’t sync/)).toBeNull();
+  });
+
   test('first says what would be lost', async () => {
     const localValues = {unverifiedCodes: [UNVERIFIED_CODE]};
     await renderSettings({...buildUnsyncedLogbook(), localValues, rowName: 'Sign out'});
