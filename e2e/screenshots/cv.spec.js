@@ -64,6 +64,6 @@ test('a filled CV', async ({page, phone, api, capture}) => {
 
 test('the CV before the first pull', async ({page, phone, api, capture}) => {
   await openCvEditor({page, phone}, {user: await api.createUser(), isSynced: false, state: {isOffline: true}});
-  await expect(page.getByText('Your logbook hasn’t reached this phone')).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Your logbook hasn’t reached this phone'})).toBeVisible();
   await capture('not-pulled');
 });

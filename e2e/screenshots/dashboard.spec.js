@@ -103,3 +103,17 @@ test('before the first pull', async ({page, phone, api, capture}) => {
   await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
   await capture('first-pull-failed');
 });
+
+test('an activity from before first registration', async ({page, phone, api, capture}) => {
+  await phone.openApp({user: await api.createUser({profile: {firstRegistrationDate: getDate()}})});
+  await page.getByRole('button', {name: 'Add manually'}).click();
+  await page.getByRole('textbox', {name: 'Title'}).fill('Medical emergencies in the dental chair');
+  await page.getByRole('radio', {name: /^Clinical/}).click();
+  await page.getByRole('button', {name: /^Start date/}).click();
+  await phone.pickDate(getDateInCycle(7));
+  await page.getByRole('textbox', {name: 'Hours'}).fill('3');
+  await capture('before-registration-form', {scrollTo: page.getByText(/^You first registered on/)});
+  await page.getByRole('button', {name: 'Save', exact: true}).click();
+  await expect(page.getByText(/from before you first registered/)).toBeVisible();
+  await capture('before-registration');
+});

@@ -91,7 +91,7 @@ test('a phone before its first pull', async ({page, phone, api, capture}) => {
   await openReports({page, phone}, {user: await api.createUser(), isSynced: false});
   await capture('not-pulled');
   await pressButton(page, 'Export PDF');
-  await expect(page.getByText('Your logbook hasn’t reached this phone')).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Your logbook hasn’t reached this phone'})).toBeVisible();
   await capture('preview-not-pulled');
   await page.route('**/api/sync*', () => {});
   await pressButton(page, 'Retry');

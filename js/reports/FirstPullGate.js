@@ -17,7 +17,11 @@ export function FirstPullGate({title, children}) {
   return (
     <Screen header={<Header title={title} />}>
       <EmptyState {...(isRunning ? RUNNING_STATE : STOPPED_STATE)}>
-        <Button label={commonStrings.retry} isBusy={isRunning} onPress={runManualSync} />
+        <Button
+          label={isRunning ? reportStrings.firstPull.downloading : commonStrings.retry}
+          isBusy={isRunning}
+          onPress={runManualSync}
+        />
       </EmptyState>
     </Screen>
   );

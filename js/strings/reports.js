@@ -136,6 +136,7 @@ export const reportStrings = {
   },
 
   firstPull: {
+    downloading: 'Downloading…',
     running: {
       title: 'Your logbook is still downloading',
       message: 'This will continue as soon as all your activities are on this phone.',
