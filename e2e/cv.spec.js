@@ -43,7 +43,7 @@ test('a CV written offline prints what was chosen, and reaches the server later'
   await expect
     .poll(() => api.request('GET', '/cv-profile', {user}))
     .toEqual({
-      editedAt: expect.any(String),
+      editTimes: expect.any(Object),
       summary: 'Ten years in general practice.',
       qualifications: ['BDS, University of Adelaide, 2016'],
       includedActivityIds: [user.activities[0].id, user.activities[1].id],

@@ -1,7 +1,7 @@
 /**
  * A document is a record that each user has once. It is stored as `{server, changes, error}`: the server's version,
  * the unsent top-level fields, and the server's reason for rejecting them. `isUnconfirmed` marks a document that a
- * restored server has yet to report.
+ * restored server has yet to report. A field in `changes.editTimes` is not a new edit but one that such a server lost.
  */
 import {DEFAULT_REMINDER_SETTINGS} from 'cpd-rules';
 import {updateCvProfile} from '../api/cvProfile';
@@ -13,7 +13,6 @@ export const DOCUMENTS = {
   user: {
     send: updateUser,
     userFields: ['fullName', 'profession', 'division', 'registrationNo', 'registrationExpiry', 'firstRegistrationDate'],
-    nullableFields: ['firstRegistrationDate'],
   },
   cvProfile: {
     send: updateCvProfile,
@@ -30,11 +29,19 @@ export const DOCUMENTS = {
 export const DOCUMENT_KEYS = Object.keys(DOCUMENTS);
 
 const EMPTY_RECORD = {server: null, changes: {}, error: null};
+const EARLIEST_EDIT_TIME = new Date(0).toISOString();
 
 const isEqual = (first, second) => JSON.stringify(first) === JSON.stringify(second);
 
 function filterFields(object, predicate) {
   return Object.fromEntries(Object.entries(object).filter(([name, value]) => predicate(name, value)));
+}
+
+/** Returns `changes` with the entries of `editTimes` for the fields that it has. */
+function setEditTimes(changes, editTimes) {
+  const fields = filterFields(changes, name => name !== 'editTimes');
+  const fieldTimes = filterFields(editTimes, name => name in fields);
+  return Object.keys(fieldTimes).length > 0 ? {...fields, editTimes: fieldTimes} : fields;
 }
 
 export function getDocumentRecord(store, key) {
@@ -57,45 +64,42 @@ export function hasUserChanges(key, {changes}) {
 export function applyDocumentChanges(key, record, changes) {
   const current = toLocalDocument(key, record);
   const newChanges = filterFields(changes, (name, value) => value !== undefined && !isEqual(value, current[name]));
-  // A new edit must not carry the `editedAt` of a queued lost version, or the server could ignore it as an older one.
-  const isNewEdit = hasUserChanges(key, {changes: newChanges});
-  const queuedChanges = filterFields(record.changes, name => name !== 'editedAt' || !isNewEdit);
-  return {...record, changes: {...queuedChanges, ...newChanges}, error: null};
-}
-
-function isServerBehind(record, server) {
-  return Boolean(record.server) && (!server || (server.editedAt ?? '') < (record.server.editedAt ?? ''));
-}
-
-/** The changes that resend `record.server`. They keep its date unless a new edit is queued with them. */
-function getLostChanges(key, record) {
-  const {userFields, nullableFields = []} = DOCUMENTS[key];
-  const names = hasUserChanges(key, record) ? userFields : [...userFields, 'editedAt'];
-  return filterFields(
-    record.server,
-    (name, value) => names.includes(name) && (value !== null || nullableFields.includes(name)),
-  );
+  const editTimes = filterFields(record.changes.editTimes ?? {}, name => !(name in newChanges));
+  return {...record, changes: setEditTimes({...record.changes, ...newChanges}, editTimes), error: null};
 }
 
 /**
- * Stores the server's version. When the phone had synced a later one, which a restored server lacks, that is queued.
+ * Returns the edit time of each field whose synced value on this phone is later than the server's. A value from before
+ * the server kept edit times has none, so after a restore it counts as later than a different undated value.
+ */
+function getLostEditTimes(key, record, server) {
+  const {userFields, defaultValue} = DOCUMENTS[key];
+  const serverDocument = server ?? defaultValue;
+  function getEditTime(name) {
+    const value = record.server?.[name] ?? null;
+    const isUndatedChange = record.isUnconfirmed && value !== null && !isEqual(value, serverDocument[name]);
+    return record.server?.editTimes?.[name] ?? (isUndatedChange ? EARLIEST_EDIT_TIME : '');
+  }
+  const editTimes = Object.fromEntries(userFields.map(name => [name, getEditTime(name)]));
+  return filterFields(editTimes, (name, time) => time > (serverDocument.editTimes?.[name] ?? ''));
+}
+
+/**
+ * Stores the server's version, and queues the fields that this phone had synced and a restored server lacks.
  * @param server Null when a restored server has no such document.
  */
 export function mergeServerDocument(key, record, server) {
-  const lostChanges = isServerBehind(record, server) ? getLostChanges(key, record) : {};
-  return {server, changes: {...lostChanges, ...record.changes}, error: record.error};
+  const lostTimes = filterFields(getLostEditTimes(key, record, server), name => !(name in record.changes));
+  const lostFields = filterFields(record.server ?? {}, name => name in lostTimes);
+  const changes = setEditTimes({...record.changes, ...lostFields}, {...record.changes.editTimes, ...lostTimes});
+  return {server, changes, error: record.error};
 }
 
 /** Fields that were changed again while the request was in flight stay queued. */
 export function acknowledgeDocumentChanges(key, record, sentChanges, server) {
-  if (isServerBehind(record, server)) {
-    return mergeServerDocument(key, record, server);
-  }
-  return {
-    server,
-    changes: filterFields(record.changes, (name, value) => !isEqual(value, sentChanges[name])),
-    error: null,
-  };
+  const {changes} = mergeServerDocument(key, record, server);
+  const unsentFields = filterFields(changes, (name, value) => !isEqual(value, sentChanges[name]));
+  return {server, changes: setEditTimes(unsentFields, changes.editTimes ?? {}), error: null};
 }
 
 export function rejectDocumentChanges(record, sentChanges, {code, fields}) {

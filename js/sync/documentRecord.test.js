@@ -20,11 +20,11 @@ describe.each([
   ['cvProfile', {summary: 'First'}, {summary: 'Second'}],
   ['reminders', buildSettings([90]), buildSettings([30])],
 ])('after a server restore, the document %s', (key, firstChanges, secondChanges) => {
-  test('gets back the version that the backup lacks, with its editedAt', async () => {
+  test('gets back the version that the backup lacks, with its edit time', async () => {
     const {phone, api} = await loseChanges(key, firstChanges);
-    const {editedAt} = phone.read(key);
+    const {editTimes} = phone.read(key);
     await phone.actions.sync();
-    expect(api.database.getDocument(key)).toMatchObject({...firstChanges, editedAt});
+    expect(api.database.getDocument(key)).toMatchObject({...firstChanges, editTimes});
   });
 
   test('keeps an edit that this phone had not pulled', async () => {
@@ -64,15 +64,32 @@ describe('after a server restore', () => {
     expect(api.database.getDocument('cvProfile').summary).toBe('First');
   });
 
-  test('an edit made while the lost version is queued is sent as a new edit', async () => {
-    const {phone, api} = await loseChanges('user', {fullName: 'Dr First'});
+  test('a CV from before the server kept edit times is sent again', async () => {
+    const {phone, api} = await startPhone({cvProfile: {summary: 'Undated'}});
+    api.database.createBackup()();
+    Object.assign(api.database.getDocument('cvProfile'), {summary: 'Older'});
+    await phone.actions.sync();
+    expect(api.database.getDocument('cvProfile').summary).toBe('Undated');
+  });
+
+  test('lost settings are sent again when a list of reminders reaches the server before any pull', async () => {
+    const {phone, api} = await loseChanges('reminders', buildSettings([90]));
+    api.setRoute('GET /sync', () => replyError(503, 'service_unavailable'));
+    await phone.actions.updateReminders({items: [{key: 'cycle_end:2028-11-30'}]});
+    await phone.actions.sync();
+    expect(api.database.getDocument('reminders')).toMatchObject(buildSettings([90]));
+  });
+
+  test('a new edit of a queued lost field is sent without the lost edit time', async () => {
+    const {phone, api} = await loseChanges('user', {fullName: 'Dr First', registrationNo: 'DEN0007654321'});
+    const lostTime = phone.read('user').editTimes.registrationNo;
     api.setRoute('PUT /me', () => replyError(503, 'service_unavailable'));
     await phone.actions.sync();
     api.resetRoute('PUT /me');
 
-    await phone.actions.updateProfile({registrationNo: 'DEN0007654321'});
+    await phone.actions.updateProfile({fullName: 'Dr Second'});
     await flushPromises();
 
-    expect(api.getRequests('PUT /me').at(-1).body).not.toHaveProperty('editedAt');
+    expect(api.getRequests('PUT /me').at(-1).body.editTimes).toEqual({registrationNo: lostTime});
   });
 });

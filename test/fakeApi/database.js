@@ -20,12 +20,12 @@ export function createFakeDatabase({user, activities, cvProfile, reminders}) {
     return activity;
   }
 
-  function updateDocument(name, changes) {
+  function updateDocument(name, {editTimes: resentTimes = {}, ...changes}) {
     version += 1;
     documentVersions[name] = version;
-    const isUserEdit = Object.keys(changes).some(field => field !== 'items');
-    const editedAt = isUserEdit ? new Date(++editCount).toISOString() : documents[name].editedAt;
-    documents[name] = {...documents[name], editedAt, ...changes};
+    const editTime = new Date(++editCount).toISOString();
+    const newTimes = Object.fromEntries(Object.keys(changes).map(field => [field, resentTimes[field] ?? editTime]));
+    documents[name] = {...documents[name], ...changes, editTimes: {...documents[name].editTimes, ...newTimes}};
     return documents[name];
   }
 

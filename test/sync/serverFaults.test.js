@@ -128,3 +128,54 @@ test('an upload that meets a storage outage is sent again and stored once', asyn
 
   expect(await downloadFiles()).toEqual([Buffer.from(file.content)]);
 });
+
+describe('when a restore takes the CV back', () => {
+  async function editCv(targetPhone, changes) {
+    await targetPhone.actions.updateCvProfile(changes);
+    await targetPhone.actions.sync();
+  }
+
+  /** Returns a function that takes both phones offline, and sets the user's CV and sync version back to the present. */
+  async function createBackup() {
+    const {userId} = phone.getState();
+    const row = await database.db.selectFrom('cvProfiles').selectAll().where('userId', '=', userId).executeTakeFirst();
+    return async function restoreBackup() {
+      await Promise.all([phone.setOnline(false), otherPhone.setOnline(false)]);
+      await database.db.updateTable('cvProfiles').set(row).where('userId', '=', userId).execute();
+      await database.db.updateTable('users').set({syncVersion: row.syncVersion}).where('id', '=', userId).execute();
+    };
+  }
+
+  async function reconnect(targetPhone) {
+    await targetPhone.setOnline(true);
+    await targetPhone.actions.sync();
+  }
+
+  test('an edit of another field, sent first, does not cost the lost summary', async () => {
+    await editCv(phone, {summary: 'In the backup'});
+    const restoreBackup = await createBackup();
+    await editCv(phone, {summary: 'Lost'});
+    await restoreBackup();
+    await phone.actions.updateCvProfile({qualifications: ['BDSc']});
+
+    await reconnect(phone);
+    await reconnect(otherPhone);
+
+    expect(otherPhone.read('cvProfile')).toMatchObject({summary: 'Lost', qualifications: ['BDSc']});
+  });
+
+  test('the later of two lost summaries wins when the earlier one is resent first', async () => {
+    await editCv(phone, {summary: 'In the backup'});
+    const restoreBackup = await createBackup();
+    await editCv(phone, {summary: 'Earlier'});
+    await phone.setOnline(false);
+    await editCv(otherPhone, {summary: 'Later'});
+    await restoreBackup();
+
+    await reconnect(phone);
+    await reconnect(otherPhone);
+    await phone.actions.sync();
+
+    expect(phone.read('cvProfile').summary).toBe('Later');
+  });
+});

@@ -31,7 +31,7 @@ describe('/cv-profile', () => {
       summary: '',
       qualifications: [],
       includedActivityIds: [],
-      editedAt: null,
+      editTimes: {},
     });
   });
 

@@ -1,7 +1,7 @@
 import {resolveDocumentEdit} from '../sync/documentEdits.js';
 import {runUserTransaction} from '../users/userTransaction.js';
 
-const EMPTY_CV_PROFILE = {summary: '', qualifications: [], includedActivityIds: [], editedAt: null};
+const EMPTY_CV_PROFILE = {summary: '', qualifications: [], includedActivityIds: [], editTimes: {}};
 
 /**
  * The stored selection is filtered on reading, not on writing: a phone may select an activity whose evidence is still

@@ -13,7 +13,7 @@ const RELEASED_ROWS = {
   reminderSettings: {userId, settings: DEFAULT_REMINDER_SETTINGS, sentKeys: ['cycle_end:2025-11-30'], syncVersion: 2},
 };
 
-describe('a database from before edited_at', () => {
+describe('a database from before edit_times', () => {
   const logger = createLogger('silent');
   const databaseUrl = getSiblingDatabaseUrl(inject('templateDatabaseUrl'), `cuspid_migration_${userId.slice(0, 8)}`);
   let database;
@@ -34,6 +34,6 @@ describe('a database from before edited_at', () => {
   });
 
   it.each(Object.entries(RELEASED_ROWS))('keeps its row of %s', async (tableName, row) => {
-    expect(await database.db.selectFrom(tableName).selectAll().execute()).toMatchObject([{...row, editedAt: null}]);
+    expect(await database.db.selectFrom(tableName).selectAll().execute()).toMatchObject([{...row, editTimes: {}}]);
   });
 });

@@ -1,7 +1,7 @@
 import {z} from '@hono/zod-openapi';
 import {REMINDER_KINDS, SHORTFALL_LEAD_DAY_OPTIONS} from 'cpd-rules';
 import {idSchema, timestampSchema} from '../http/schemas.js';
-import {editedAtSchema, resentEditedAtSchema} from '../sync/documentEdits.js';
+import {createEditTimesSchema} from '../sync/documentEdits.js';
 
 const MAX_REMINDER_COUNT = 200;
 const MAX_KEY_LENGTH = 120;
@@ -16,6 +16,8 @@ const settingsSchema = z
   })
   .openapi('ReminderSettings');
 
+const editTimesSchema = createEditTimesSchema(['settings']);
+
 const reminderShape = {
   key: z.string().min(1).max(MAX_KEY_LENGTH).describe("The client's stable name, such as shortfall:2028-11-30:90"),
   kind: z.enum(REMINDER_KINDS),
@@ -26,7 +28,7 @@ const reminderShape = {
 export const remindersSchema = z
   .object({
     settings: settingsSchema,
-    editedAt: editedAtSchema,
+    editTimes: editTimesSchema,
     items: z.array(z.object({id: idSchema, ...reminderShape}).openapi('Reminder')),
   })
   .openapi('Reminders');
@@ -34,7 +36,7 @@ export const remindersSchema = z
 export const reminderChangesSchema = z
   .object({
     settings: settingsSchema,
-    editedAt: resentEditedAtSchema,
+    editTimes: editTimesSchema,
     items: z
       .array(z.object(reminderShape))
       .max(MAX_REMINDER_COUNT)

@@ -5,13 +5,13 @@ import {resolveDocumentEdit} from '../sync/documentEdits.js';
 import {runUserTransaction} from '../users/userTransaction.js';
 
 const MAX_SENT_KEY_COUNT = 1000;
-const DEFAULT_RECORD = {settings: DEFAULT_REMINDER_SETTINGS, editedAt: null, sentKeys: [], syncVersion: 0};
+const DEFAULT_RECORD = {settings: DEFAULT_REMINDER_SETTINGS, editTimes: {}, sentKeys: [], syncVersion: 0};
 
 function sortReminders(reminders) {
   return reminders.toSorted((first, second) => first.fireAt - second.fireAt || first.key.localeCompare(second.key));
 }
 
-/** @returns {Promise<{settings, editedAt, items, sentKeys: string[], syncVersion: number}>} `items` are in `fireAt` order. */
+/** @returns {Promise<{settings, editTimes, items, sentKeys: string[], syncVersion: number}>} `items` are in `fireAt` order. */
 export async function getReminders({repositories}, userId) {
   const record = (await repositories.reminders.findReminderSettings(userId)) ?? DEFAULT_RECORD;
   return {...record, items: sortReminders(await repositories.reminders.listReminders(userId))};
@@ -33,17 +33,17 @@ export function updateReminders(dependencies, userId, {items: newItems, ...setti
   return runUserTransaction(dependencies, userId, async transaction => {
     const {repositories, clock} = transaction;
     const stored = await getReminders(transaction, userId);
-    const {settings, editedAt} = {...stored, ...resolveDocumentEdit(stored, settingsChanges, clock.now())};
+    const {settings, editTimes} = {...stored, ...resolveDocumentEdit(stored, settingsChanges, clock.now())};
     const items = mergeItems(stored, userId, newItems ?? stored.items);
     // Phones reschedule after every sync, so a new version for an unchanged list would make them pull without end.
-    if (isDeepStrictEqual([editedAt, items], [stored.editedAt, stored.items])) {
+    if (isDeepStrictEqual([editTimes, items], [stored.editTimes, stored.items])) {
       return stored;
     }
     const newSentKeys = items.filter(item => item.sent).map(item => item.key);
     const sentKeys = [...new Set([...stored.sentKeys, ...newSentKeys])].slice(-MAX_SENT_KEY_COUNT);
     const syncVersion = await repositories.sync.incrementSyncVersion(userId);
-    await repositories.reminders.upsertReminderSettings({userId, settings, editedAt, sentKeys, syncVersion});
+    await repositories.reminders.upsertReminderSettings({userId, settings, editTimes, sentKeys, syncVersion});
     await repositories.reminders.replaceReminders(userId, items);
-    return {settings, editedAt, items};
+    return {settings, editTimes, items};
   });
 }

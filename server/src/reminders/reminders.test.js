@@ -23,7 +23,7 @@ async function getReminders() {
 
 describe('/reminders', () => {
   it('has the default settings and no items for a new user', async () => {
-    expect(await getReminders()).toEqual({settings: DEFAULT_REMINDER_SETTINGS, editedAt: null, items: []});
+    expect(await getReminders()).toEqual({settings: DEFAULT_REMINDER_SETTINGS, editTimes: {}, items: []});
   });
 
   it('keeps the items when only the settings change', async () => {

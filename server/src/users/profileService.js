@@ -10,8 +10,7 @@ export function updateProfile(dependencies, userId, changes) {
       firstRegistrationDate: `firstRegistrationDate must be on or before ${today}, received ${changes.firstRegistrationDate}`,
     });
   }
-  return runUserTransaction(dependencies, userId, ({repositories, clock}, user) => {
-    const columns = resolveDocumentEdit(user, changes, clock.now());
-    return Object.keys(columns).length === 0 ? user : repositories.users.updateUser(userId, columns);
-  });
+  return runUserTransaction(dependencies, userId, ({repositories, clock}, user) =>
+    repositories.users.updateUser(userId, resolveDocumentEdit(user, changes, clock.now())),
+  );
 }

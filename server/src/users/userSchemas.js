@@ -1,7 +1,20 @@
 import {z} from '@hono/zod-openapi';
 import {DIVISIONS, LIMITS, normalizeRegistrationNo, PROFESSIONS, REGISTRATION_NO_PATTERN} from 'cpd-rules';
 import {calendarDateSchema, idSchema, timestampSchema} from '../http/schemas.js';
-import {editedAtSchema, resentEditedAtSchema} from '../sync/documentEdits.js';
+import {createEditTimesSchema} from '../sync/documentEdits.js';
+
+const profileShape = {
+  fullName: z.string().trim().min(1).max(LIMITS.fullNameLength),
+  profession: z.enum(PROFESSIONS),
+  division: z.enum(DIVISIONS),
+  registrationNo: z
+    .string()
+    .overwrite(normalizeRegistrationNo)
+    .refine(text => REGISTRATION_NO_PATTERN.test(text), 'must be three letters followed by ten digits'),
+  registrationExpiry: calendarDateSchema,
+  firstRegistrationDate: calendarDateSchema.nullable(),
+};
+const editTimesSchema = createEditTimesSchema(Object.keys(profileShape));
 
 export const userSchema = z
   .object({
@@ -17,7 +30,7 @@ export const userSchema = z
     registrationExpiry: calendarDateSchema.nullable(),
     firstRegistrationDate: calendarDateSchema.nullable(),
     createdAt: timestampSchema,
-    editedAt: editedAtSchema,
+    editTimes: editTimesSchema,
   })
   .openapi('User');
 
@@ -27,17 +40,6 @@ export function toUserResponse(user) {
 }
 
 export const profileChangesSchema = z
-  .object({
-    fullName: z.string().trim().min(1).max(LIMITS.fullNameLength),
-    profession: z.enum(PROFESSIONS),
-    division: z.enum(DIVISIONS),
-    registrationNo: z
-      .string()
-      .overwrite(normalizeRegistrationNo)
-      .refine(text => REGISTRATION_NO_PATTERN.test(text), 'must be three letters followed by ten digits'),
-    registrationExpiry: calendarDateSchema,
-    firstRegistrationDate: calendarDateSchema.nullable(),
-    editedAt: resentEditedAtSchema,
-  })
+  .object({...profileShape, editTimes: editTimesSchema})
   .partial()
   .openapi('ProfileChanges');
