@@ -13,10 +13,10 @@ function AddButton() {
 }
 
 function FirstSyncState() {
-  const isSyncing = useIsFirstPullRunning();
+  const isFirstPullRunning = useIsFirstPullRunning();
   const runManualSync = useManualSync();
   const {title, message} = activityStrings.firstSync;
-  return isSyncing ? (
+  return isFirstPullRunning ? (
     <SkeletonList rowCount={6} />
   ) : (
     <EmptyState icon="cloud-off-outline" tone="warning" title={title} message={message}>

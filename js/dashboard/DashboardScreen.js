@@ -91,11 +91,11 @@ function RecentActivities({cycle}) {
 }
 
 /** Until this phone's first complete pull the totals would be too low, so no figure shows. */
-function FirstSyncContent({cycle, isSyncing, onRetry}) {
+function FirstSyncContent({cycle, isFirstPullRunning, onRetry}) {
   return (
     <>
       <LoggingButtons />
-      {isSyncing ? (
+      {isFirstPullRunning ? (
         <SkeletonList />
       ) : (
         <Banner
@@ -146,7 +146,7 @@ export function DashboardScreen() {
   const {cycle, progress} = useCycleProgress();
   const hasPulled = useHasPulled();
   const isOnline = useIsOnline();
-  const isSyncing = useIsFirstPullRunning();
+  const isFirstPullRunning = useIsFirstPullRunning();
   const runManualSync = useManualSync();
   const {loading, unavailable} = dashboardStrings.firstSync;
 
@@ -156,14 +156,14 @@ export function DashboardScreen() {
         <DashboardHero
           cycle={cycle}
           progress={hasPulled ? progress : undefined}
-          placeholder={isSyncing ? loading : unavailable}
+          placeholder={isFirstPullRunning ? loading : unavailable}
         />
       }
       refreshControl={<PullToRefresh isOnHero onRefresh={runManualSync} />}>
       {hasPulled ? (
         <OverviewContent cycle={cycle} progress={progress} isOnline={isOnline} />
       ) : (
-        <FirstSyncContent cycle={cycle} isSyncing={isSyncing} onRetry={runManualSync} />
+        <FirstSyncContent cycle={cycle} isFirstPullRunning={isFirstPullRunning} onRetry={runManualSync} />
       )}
     </Screen>
   );

@@ -93,14 +93,15 @@ function ReminderSwitches({onEnable}) {
 /** The switches wait for the first pull: a change to the defaults would overwrite the user's stored settings. */
 export function ReminderSettings() {
   const hasPulled = useHasPulled();
-  const isSyncing = useIsFirstPullRunning();
+  const isFirstPullRunning = useIsFirstPullRunning();
   const {isOff, canAsk, requestPermission} = useNotificationPermission();
   return (
     <>
       <SectionHeader title={strings.title} />
       {isOff && <NotificationsOffBanner canAsk={canAsk} requestPermission={requestPermission} />}
       {hasPulled && <ReminderSwitches onEnable={requestPermission} />}
-      {!hasPulled && (isSyncing ? <SkeletonList /> : <Banner icon="cloud-off-outline" message={strings.notPulled} />)}
+      {!hasPulled &&
+        (isFirstPullRunning ? <SkeletonList /> : <Banner icon="cloud-off-outline" message={strings.notPulled} />)}
     </>
   );
 }
