@@ -12,6 +12,12 @@ const BROWSER_ONLY_MESSAGES = [
   /^Invalid DOM property.* transform-origin/,
 ];
 
+/** Runs in the page. With these methods, React annotates every render for DevTools' profiler, which no test reads. */
+function removeProfilerMethods() {
+  delete console.timeStamp;
+  delete console.createTask;
+}
+
 const test = baseTest.extend({
   /** Patterns for console output that the test provokes: `test.use({expectedConsoleMessages: [/text/]})`. */
   expectedConsoleMessages: [[], {option: true}],
@@ -24,6 +30,7 @@ const test = baseTest.extend({
         messages.push(`${message.text()} ${message.location().url}`);
       }
     });
+    await page.addInitScript(removeProfilerMethods);
     await runTest(page);
     const allowedPatterns = [...BROWSER_ONLY_MESSAGES, ...expectedConsoleMessages];
     const unexpectedMessages = messages.filter(message => !allowedPatterns.some(pattern => pattern.test(message)));
